@@ -1,0 +1,70 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from "react-native";
+
+import { defineStyles, useStyles } from "@/theme";
+
+export interface OverlayProps {
+  isVisible: boolean;
+  /** Called on a backdrop tap, Android Back and the screen reader's escape gesture. */
+  onClose: () => void;
+  /** Called once the overlay is gone. iOS cannot present a picker or another overlay earlier. */
+  onClosed?: () => void;
+}
+
+interface OverlayLayoutProps extends OverlayProps {
+  position: "center" | "bottom";
+  children: ReactNode;
+}
+
+/** The modal layer and backdrop beneath Dialog and BottomSheet. */
+export function Overlay({
+  isVisible,
+  onClose,
+  onClosed,
+  position,
+  children,
+}: OverlayLayoutProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const wasVisible = useRef(isVisible);
+
+  // Android closes a Modal at once and does not call onDismiss.
+  useEffect(() => {
+    if (Platform.OS === "android" && wasVisible.current && !isVisible) {
+      onClosed?.();
+    }
+    wasVisible.current = isVisible;
+  }, [isVisible, onClosed]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={isVisible}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.backdrop, styles[position]]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+          testID="overlay-backdrop"
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  center: { justifyContent: "center" },
+  bottom: { justifyContent: "flex-end" },
+}));

@@ -1,0 +1,82 @@
+/** Colors of content on the header gradient and on camera images, which are dark in both themes. */
+const fixedColors = {
+  transparent: "transparent",
+  onHeader: "#FFFFFF",
+  onHeaderMuted: "#E4DFFF",
+  headerControl: "rgba(255, 255, 255, 0.15)",
+  headerControlSelected: "#FFFFFF",
+  onHeaderControlSelected: "#16152B",
+  headerCritical: "#FF8F9B",
+  headerWarning: "#FFBE4D",
+  headerInfo: "#D5D9E5",
+  headerSuccess: "#5AD6A8",
+  headerInactive: "#A9B1C2",
+  imageBackdrop: "#000000",
+  imageScrim: "rgba(13, 12, 24, 0.72)",
+  onImage: "#FFFFFF",
+  overlayCritical: "#FF4D61",
+  overlayWarning: "#FFB020",
+  overlayInfo: "#E6E9F2",
+  onOverlay: "#16152B",
+  badge: "#D81F36",
+  onBadge: "#FFFFFF",
+  switchTrackOn: "#5B3BDC",
+  switchThumb: "#FFFFFF",
+  logoAccent: "#FFB020",
+};
+
+export const lightColors = {
+  ...fixedColors,
+  background: "#F4F4FB",
+  surface: "#FFFFFF",
+  surfaceMuted: "#ECECF7",
+  border: "#E1E1F0",
+  text: "#16152B",
+  textMuted: "#5E5C7A",
+  primary: "#5138D6",
+  onPrimary: "#FFFFFF",
+  primarySoft: "#ECE8FF",
+  headerStart: "#241765",
+  headerEnd: "#5B3BDC",
+  critical: "#C61F33",
+  criticalSoft: "#FFE7E9",
+  warning: "#935600",
+  warningSoft: "#FFEFCC",
+  info: "#5C6475",
+  infoSoft: "#ECEEF2",
+  success: "#0F7153",
+  successSoft: "#DFF5EC",
+  switchTrackOff: "#C4C3D6",
+  backdrop: "rgba(13, 12, 24, 0.6)",
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  ...fixedColors,
+  background: "#0D0C18",
+  surface: "#19172B",
+  surfaceMuted: "#24213B",
+  border: "#2D2A47",
+  text: "#F3F2FC",
+  textMuted: "#A7A4C4",
+  primary: "#A899FF",
+  onPrimary: "#17113F",
+  primarySoft: "#2A2358",
+  headerStart: "#16103A",
+  headerEnd: "#3A2699",
+  critical: "#FF7A88",
+  criticalSoft: "#40171F",
+  warning: "#FFBE4D",
+  warningSoft: "#3A2B0E",
+  info: "#A9B1C2",
+  infoSoft: "#272B38",
+  success: "#5AD6A8",
+  successSoft: "#10332A",
+  switchTrackOff: "#45425E",
+  backdrop: "rgba(4, 3, 10, 0.7)",
+};
+
+/** A semantic color that has a matching soft background, such as critical and criticalSoft. */
+export type Tone = "primary" | "critical" | "warning" | "info" | "success";
