@@ -1,0 +1,39 @@
+import type { PersistedSlice } from "@/store/types";
+
+import { authSlice, type AuthState } from "./authSlice";
+
+export {
+  type AuthStatus,
+  selectAuthStatus,
+  selectCurrentUser,
+  selectSessionEndReason,
+  sessionEnded,
+  type SessionEndReason,
+  sessionStarted,
+  userUpdated,
+} from "./authSlice";
+export {
+  completePendingSignOuts,
+  deleteAccount,
+  expireSession,
+  refreshAccount,
+  restoreSession,
+  signIn,
+  signOut,
+  signUp,
+  updateAccount,
+} from "./authThunks";
+export { startAuth } from "./startAuth";
+
+const persistedAuth: PersistedSlice<AuthState, Omit<AuthState, "status">> = {
+  version: 1,
+  toStored: ({ user, sessionEndReason }) => ({
+    user,
+    // A session can expire during a background task; Sign in explains that at the next launch.
+    sessionEndReason: sessionEndReason === "expired" ? sessionEndReason : null,
+  }),
+  fromStored: (stored) => ({ ...stored, status: "restoring" }),
+};
+
+export const authReducers = { auth: authSlice.reducer };
+export const authPersistence = { auth: persistedAuth };
