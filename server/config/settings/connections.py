@@ -1,0 +1,37 @@
+"""Builds the settings that depend on the address of PostgreSQL or Redis."""
+
+from typing import Any
+
+import environ
+
+REDIS_TIMEOUT_SECONDS = 0.5
+DATABASE_TIMEOUT_SECONDS = 10
+
+
+def build_databases(database_url: str) -> dict[str, dict[str, Any]]:
+    """Return DATABASES with one connection pool per process."""
+    env = environ.Env()
+    database = env.db_url_config(database_url)
+    # The pool then replaces a connection that PostgreSQL closed instead of handing it out.
+    database["CONN_HEALTH_CHECKS"] = True
+    database["OPTIONS"] = {
+        "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+        "pool": {
+            "min_size": 1,
+            "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+            "timeout": DATABASE_TIMEOUT_SECONDS,
+        },
+        **database.get("OPTIONS", {}),
+    }
+    return {"default": database}
+
+
+def build_channel_layers(redis_url: str) -> dict[str, dict[str, Any]]:
+    """Return CHANNEL_LAYERS on Redis Pub/Sub, which resubscribes after a restart of Redis."""
+    host = {"address": redis_url, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}
+    return {
+        "default": {
+            "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+            "CONFIG": {"hosts": [host], "prefix": "watchpost"},
+        }
+    }

@@ -1,0 +1,50 @@
+"""Celery's queues and schedule."""
+
+from datetime import timedelta
+
+from celery.schedules import crontab
+
+from config.settings.connections import REDIS_TIMEOUT_SECONDS
+
+CELERY_TASK_DEFAULT_QUEUE = "default"
+CELERY_TASK_ROUTES = {
+    "watchpost.push.tasks.send_deliveries": {"queue": "push"},
+    "watchpost.push.tasks.enqueue_due_deliveries": {"queue": "push"},
+}
+
+CELERY_TASK_IGNORE_RESULT = True
+# Without this, every new thread builds a result backend of its own to enqueue a task.
+CELERY_RESULT_BACKEND_THREAD_SAFE = True
+# Tasks are idempotent, so the broker may deliver the task of a killed worker again.
+CELERY_TASK_ACKS_LATE = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Workers log through LOGGING, which redacts secrets.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "max_retries": 0,
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": 5,
+}
+# Workers and beat reconnect for as long as the broker is down.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
+
+_HOURLY_TASKS = (
+    "watchpost.accounts.tasks.delete_expired_sessions",
+    "watchpost.events.tasks.delete_expired_events",
+    "watchpost.push.tasks.delete_old_deliveries",
+    "watchpost.push.tasks.warn_expiring_sessions",
+    "watchpost.uploads.tasks.abort_abandoned_uploads",
+)
+
+CELERY_BEAT_SCHEDULE = {
+    "watchpost.push.tasks.enqueue_due_deliveries": {
+        "task": "watchpost.push.tasks.enqueue_due_deliveries",
+        "schedule": timedelta(seconds=10),
+        # Runs that queue up while no worker is available are redundant.
+        "options": {"expires": 60},
+    },
+    **{name: {"task": name, "schedule": crontab(minute=0)} for name in _HOURLY_TASKS},
+}

@@ -1,0 +1,29 @@
+"""Keeps credentials out of the log, wherever in a record they appear."""
+
+import logging
+import re
+
+# The first group of each pattern is kept, and the rest of the match is replaced.
+SECRET_PATTERNS = tuple(
+    re.compile(pattern, re.IGNORECASE)
+    for pattern in (
+        # Paths that carry a token: the Hikvision listener and the links in mail.
+        r"(/(?:hik|confirm-email|reset-password|invitations)/)[^\s\"']+",
+        r"([?&]\w*(?:token|password)=|[?&][\w-]*(?:signature|credential)=)[^\s\"'&]+",
+        r"(\bBearer )[\w.:~+/=-]{16,}",
+        # A JWT.
+        r"()\beyJ[\w-]+\.[\w-]+\.[\w-]+",
+        # The password in a URL.
+        r"(://[^\s/:@]*:)[^\s/@]+(?=@)",
+    )
+)
+
+
+class RedactingFormatter(logging.Formatter):
+    """Redacts the formatted record, which includes its arguments and traceback."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        text = super().format(record)
+        for pattern in SECRET_PATTERNS:
+            text = pattern.sub(r"\1[redacted]", text)
+        return text
