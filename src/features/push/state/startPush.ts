@@ -1,0 +1,70 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import { selectAuthStatus, sessionEnded, sessionStarted } from "@/features/auth/state";
+import {
+  appActivityChanged,
+  networkTypeChanged,
+  selectIsAppActive,
+  selectIsOnline,
+} from "@/features/connectivity/state";
+import type { PushPayload } from "@/services/api/schema";
+import type { Unsubscribe } from "@/services/Unsubscribe";
+import type { AppThunk, FeatureContext } from "@/store/types";
+
+import { loadPreferences } from "./preferencesThunks";
+import { pushReceived, pushTapped } from "./pushSlice";
+import { reportUnexpectedError } from "./reportUnexpectedError";
+import { loadSnoozes } from "./snoozeThunks";
+import { startRegistration } from "./startRegistration";
+import { startSnoozeExpiry } from "./startSnoozeExpiry";
+
+/** Loads the preferences and snoozes, which the user may have changed on another phone. */
+function refreshPushSettings(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { crashReporter }) => {
+    const state = getState();
+    if (
+      selectAuthStatus(state) !== "signedIn" ||
+      !selectIsOnline(state) ||
+      !selectIsAppActive(state)
+    ) {
+      return;
+    }
+    try {
+      await Promise.all([dispatch(loadPreferences()), dispatch(loadSnoozes())]);
+    } catch (error) {
+      reportUnexpectedError(crashReporter, error);
+    }
+  };
+}
+
+export function startPush(context: FeatureContext): Unsubscribe {
+  const { dispatch, getState, startListening, services } = context;
+
+  function clearNotifications(): void {
+    services.push.clearNotifications().catch(services.crashReporter.recordError);
+  }
+
+  function handleNotification(payload: PushPayload): void {
+    const authStatus = selectAuthStatus(getState());
+    if (authStatus === "signedIn") {
+      dispatch(pushReceived(payload));
+    } else if (authStatus === "signedOut") {
+      // The gateway still held this push for the user who has signed out.
+      clearNotifications();
+    }
+  }
+
+  startListening({ actionCreator: sessionEnded, effect: clearNotifications });
+  startListening({
+    matcher: isAnyOf(sessionStarted, appActivityChanged, networkTypeChanged),
+    effect: () => dispatch(refreshPushSettings()),
+  });
+
+  const subscriptions = [
+    startRegistration(context),
+    startSnoozeExpiry(context),
+    services.push.onReceive(handleNotification),
+    services.push.onTap((payload) => dispatch(pushTapped(payload))),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
