@@ -1,0 +1,61 @@
+"""The upload token, which outlives the access token because iOS fixes a queued task's headers."""
+
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from django.core import signing
+from drf_spectacular.extensions import OpenApiAuthenticationExtension
+from drf_spectacular.openapi import AutoSchema
+from rest_framework.authentication import BaseAuthentication
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
+
+from watchpost.accounts.models import AuthSession, User
+
+UPLOAD_TOKEN_LIFETIME = timedelta(days=7)
+
+
+def issue_upload_token(*, upload_id: UUID, session: AuthSession) -> str:
+    """Return a token that is valid for one upload's parts until it or the session expires."""
+    return _create_signer(upload_id).sign(str(session.id))
+
+
+class UploadTokenAuthentication(BaseAuthentication):
+    """Accepts the token of the upload in the URL, and leaves other tokens to the next class."""
+
+    def authenticate(self, request: Request) -> tuple[User, AuthSession] | None:
+        assert request.resolver_match is not None
+        signer = _create_signer(request.resolver_match.kwargs["upload_id"])
+        try:
+            session_id = signer.unsign(get_bearer_token(request), max_age=UPLOAD_TOKEN_LIFETIME)
+        except signing.BadSignature:
+            return None
+
+        sessions = AuthSession.objects.filter_active().select_related("user")
+        session = sessions.filter(id=session_id).first()
+        if session is None:
+            raise AuthenticationFailed(
+                "The token's session is expired or revoked.", code="session_expired"
+            )
+        return session.user, session
+
+    def authenticate_header(self, request: Request) -> str:
+        return "Bearer"
+
+
+class UploadTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]  # untyped __init_subclass__
+    target_class = UploadTokenAuthentication
+    name = "uploadToken"
+
+    def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, Any]:
+        return {"type": "http", "scheme": "bearer"}
+
+
+def get_bearer_token(request: Request) -> str:
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    return token.strip() if scheme.lower() == "bearer" else ""
+
+
+def _create_signer(upload_id: UUID) -> signing.TimestampSigner:
+    return signing.TimestampSigner(salt=f"watchpost.uploads.token.{upload_id}", sep=".")
