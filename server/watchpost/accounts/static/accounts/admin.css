@@ -1,0 +1,3 @@
+.login #page > .bg-cover {
+  background-position: center;
+}
