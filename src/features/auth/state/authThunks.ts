@@ -1,6 +1,6 @@
 import type { AccountChanges } from "@/services/api/accountApi";
-import { ApiError } from "@/services/api/ApiError";
 import type { SignInRequest, SignUpRequest } from "@/services/api/authApi";
+import { reportUnexpectedError } from "@/services/reportUnexpectedError";
 import type { AppThunk } from "@/store/types";
 
 import {
@@ -71,9 +71,7 @@ export function completePendingSignOuts(): AppThunk<Promise<boolean>> {
       await api.auth.completePendingSignOuts();
       return true;
     } catch (error) {
-      if (!(error instanceof ApiError && error.isTransient)) {
-        crashReporter.recordError(error);
-      }
+      reportUnexpectedError(crashReporter, error);
       return false;
     }
   };

@@ -23,6 +23,13 @@ export {
   signUp,
   updateAccount,
 } from "./authThunks";
+export {
+  MIN_PASSWORD_LENGTH,
+  validateCurrentPassword,
+  validateEmail,
+  validateName,
+  validateNewPassword,
+} from "./fieldRules";
 export { startAuth } from "./startAuth";
 
 const persistedAuth: PersistedSlice<AuthState, Omit<AuthState, "status">> = {

@@ -13,7 +13,7 @@ import {
   selectIsOnline,
 } from "@/features/connectivity/state";
 import { i18n } from "@/locales/i18n";
-import { ApiError } from "@/services/api/ApiError";
+import { isExpectedError, reportUnexpectedError } from "@/services/reportUnexpectedError";
 import type { AppThunk, FeatureContext, RootState } from "@/store/types";
 
 import {
@@ -29,11 +29,6 @@ function canSync(state: RootState): boolean {
 function isSyncTrigger(action: UnknownAction): boolean {
   const isForegrounded = appActivityChanged.match(action) && action.payload;
   return isForegrounded || sessionStarted.match(action) || networkTypeChanged.match(action);
-}
-
-/** Whether the next sync trigger, or the next session, makes up for the failed request. */
-function isRecoverable(error: unknown): boolean {
-  return error instanceof ApiError && (error.isTransient || error.isSessionEnded);
 }
 
 /** Sends one request at a time until no change is left, so the last choice is saved last. */
@@ -72,7 +67,8 @@ export function startAccountSync({ dispatch, startListening, services }: Feature
       try {
         await dispatch(sendUnsyncedChanges());
       } catch (error) {
-        if (!isRecoverable(error)) {
+        // After an expected error the changes stay applied and are sent on the next trigger.
+        if (!isExpectedError(error)) {
           services.crashReporter.recordError(error);
           dispatch(revertUnsyncedChanges());
         }
@@ -87,9 +83,7 @@ export function startAccountSync({ dispatch, startListening, services }: Feature
       try {
         await dispatch(refreshAccount());
       } catch (error) {
-        if (!isRecoverable(error)) {
-          services.crashReporter.recordError(error);
-        }
+        reportUnexpectedError(services.crashReporter, error);
       }
     },
   });

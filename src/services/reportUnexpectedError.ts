@@ -1,0 +1,14 @@
+import { ApiError } from "./api/ApiError";
+import type { CrashReporter } from "./device/CrashReporter";
+
+/** Whether the network, a busy server or the end of the session explains `error`. */
+export function isExpectedError(error: unknown): boolean {
+  return error instanceof ApiError && (error.isTransient || error.isSessionEnded);
+}
+
+/** Reports the failure of a request, unless it is expected. */
+export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
+  if (!isExpectedError(error)) {
+    crashReporter.recordError(error);
+  }
+}
