@@ -1,6 +1,6 @@
 import type { AccountChanges } from "@/services/api/accountApi";
 import type { SignInRequest, SignUpRequest } from "@/services/api/authApi";
-import { reportUnexpectedError } from "@/services/reportUnexpectedError";
+import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { AppThunk } from "@/store/types";
 
 import {

@@ -13,7 +13,7 @@ import {
   selectIsOnline,
 } from "@/features/connectivity/state";
 import { i18n } from "@/locales/i18n";
-import { isExpectedError, reportUnexpectedError } from "@/services/reportUnexpectedError";
+import { isExpectedError, reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { AppThunk, FeatureContext, RootState } from "@/store/types";
 
 import {

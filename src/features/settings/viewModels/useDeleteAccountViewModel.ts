@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { deleteAccount } from "@/features/auth/state";
 import { useServices } from "@/hooks/useServices";
 import { ApiError } from "@/services/api/ApiError";
-import { reportUnexpectedError } from "@/services/reportUnexpectedError";
+import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import { useAppDispatch } from "@/store/hooks";
 
 interface DeleteAccountViewModel {

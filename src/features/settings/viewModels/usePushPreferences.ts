@@ -11,7 +11,7 @@ import {
 import { useErrorToast } from "@/hooks/useErrorToast";
 import { useServices } from "@/hooks/useServices";
 import type { EventType, Preferences } from "@/services/api/schema";
-import { reportUnexpectedError } from "@/services/reportUnexpectedError";
+import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 export interface PushPreferences {

@@ -4,7 +4,7 @@ import { selectIsOnline } from "@/features/connectivity/state";
 import { loadSnoozes, selectActiveSnoozes } from "@/features/push/state";
 import { useServices } from "@/hooks/useServices";
 import type { Snooze } from "@/services/api/schema";
-import { reportUnexpectedError } from "@/services/reportUnexpectedError";
+import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 type LoadStatus = "loading" | "loaded" | "failed";

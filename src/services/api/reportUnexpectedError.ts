@@ -1,5 +1,6 @@
-import { ApiError } from "./api/ApiError";
-import type { CrashReporter } from "./device/CrashReporter";
+import type { CrashReporter } from "@/services/device/CrashReporter";
+
+import { ApiError } from "./ApiError";
 
 /** Whether the network, a busy server or the end of the session explains `error`. */
 export function isExpectedError(error: unknown): boolean {
