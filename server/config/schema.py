@@ -6,9 +6,10 @@ from drf_spectacular import generators
 from rest_framework.views import APIView
 
 from watchpost.core.schema import AutoSchema
+from watchpost.inbox.serializers.frames import CLIENT_FRAME, SERVER_FRAME
 from watchpost.push.serializers import PushPayloadSerializer
 
-STANDALONE_SERIALIZERS = (PushPayloadSerializer,)
+STANDALONE_SERIALIZERS = (CLIENT_FRAME, SERVER_FRAME, PushPayloadSerializer)
 
 
 class SchemaGenerator(generators.SchemaGenerator):

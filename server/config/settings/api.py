@@ -18,6 +18,8 @@ REST_FRAMEWORK = {
     # With 0, X-Forwarded-For is ignored, so a client cannot choose its own address.
     "NUM_PROXIES": _env.int("NUM_PROXIES", default=0),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    # An error can quote a lone surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
 }
 
 # base64Data is base64_data, not base_64_data.
@@ -28,6 +30,7 @@ DRF_STANDARDIZED_ERRORS = {"EXCEPTION_FORMATTER_CLASS": "watchpost.core.errors.E
 SPECTACULAR_SETTINGS = {
     "TITLE": "Watchpost API",
     "DESCRIPTION": "Camera alerts and video uploads. docs/api.md describes the conventions.",
+    "OAS_VERSION": "3.1.0",
     "VERSION": "1.0.0",
     "SCHEMA_PATH_PREFIX": "/",
     "CAMELIZE_NAMES": True,

@@ -63,6 +63,9 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "watchpost.core.middleware.refuse_null_characters",
+    # As the last entry is synchronous, Django runs all entries in one thread switch under ASGI.
+    "watchpost.core.middleware.release_connection_after_view",
 ]
 
 TEMPLATES = [
@@ -103,6 +106,9 @@ AUTH_PASSWORD_VALIDATORS = [
 DATA_UPLOAD_MAX_MEMORY_SIZE = None
 # Surplus attachments are dropped with a warning; they must not reject their event.
 DATA_UPLOAD_MAX_NUMBER_FILES = 1000
+
+WEBSOCKET_AUTHENTICATION_TIMEOUT_SECONDS: float = 10
+WEBSOCKET_CHECK_INTERVAL_SECONDS: float = 20
 
 DEFAULT_FROM_EMAIL = _env.str("DEFAULT_FROM_EMAIL", default="Watchpost <watchpost@localhost>")
 EMAIL_TIMEOUT = 20

@@ -35,3 +35,17 @@ def build_channel_layers(redis_url: str) -> dict[str, dict[str, Any]]:
             "CONFIG": {"hosts": [host], "prefix": "watchpost"},
         }
     }
+
+
+def build_caches(redis_url: str) -> dict[str, dict[str, Any]]:
+    """Return CACHES on Redis, which all processes share."""
+    return {
+        "default": {
+            "BACKEND": "django.core.cache.backends.redis.RedisCache",
+            "LOCATION": redis_url,
+            "OPTIONS": {
+                "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+                "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            },
+        }
+    }

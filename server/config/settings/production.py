@@ -6,7 +6,7 @@ import environ
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *
-from config.settings.connections import build_channel_layers, build_databases
+from config.settings.connections import build_caches, build_channel_layers, build_databases
 
 _REQUIRED_VARIABLES = ("SECRET_KEY", "DATABASE_URL", "REDIS_URL", "PUBLIC_BASE_URL")
 _MIN_SECRET_KEY_LENGTH = 50
@@ -35,6 +35,7 @@ CSRF_TRUSTED_ORIGINS = [PUBLIC_BASE_URL]
 DATABASES = build_databases(_env.str("DATABASE_URL"))
 CELERY_BROKER_URL = _env.str("REDIS_URL")
 CHANNEL_LAYERS = build_channel_layers(CELERY_BROKER_URL)
+CACHES = build_caches(CELERY_BROKER_URL)
 
 vars().update(_env.email_url("EMAIL_URL", default="smtp://localhost:25"))
 DEFAULT_FROM_EMAIL = _env.str(

@@ -5,26 +5,37 @@ from djangorestframework_camel_case.settings import api_settings as camel_case_s
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework import parsers
 from rest_framework.exceptions import ParseError
+from rest_framework.utils import json
 
 MAX_JSON_DEPTH = 32
+MAX_JSON_VALUE_COUNT = 200_000
 DEPTH_ERROR_DETAIL = f"JSON parse error - nested deeper than {MAX_JSON_DEPTH} levels"
 
 
 class JSONParser(parsers.JSONParser):
-    """Parses strict JSON of bounded depth and converts its keys to snake_case."""
-
     def parse(
         self,
         stream: IO[Any],
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
-        try:
-            document = super().parse(stream, media_type, parser_context)
-        except RecursionError as error:
-            raise ParseError(DEPTH_ERROR_DETAIL) from error
-        _check_depth(document, depth=1)
-        return underscoreize(document, **camel_case_settings.JSON_UNDERSCOREIZE)
+        return parse_json(stream.read())
+
+
+def parse_json(content: bytes) -> Any:
+    """Parse strict JSON of bounded complexity into snake_case keys, or raise ParseError."""
+    # Parsed values take 20 times the memory of their text, so they are counted beforehand. One of
+    # these characters precedes each of them.
+    if sum(map(content.count, (b",", b"[", b"{"))) > MAX_JSON_VALUE_COUNT:
+        raise ParseError(f"JSON parse error - more than {MAX_JSON_VALUE_COUNT} values")
+    try:
+        document = json.loads(content)
+    except RecursionError as error:
+        raise ParseError(DEPTH_ERROR_DETAIL) from error
+    except ValueError as error:
+        raise ParseError(f"JSON parse error - {error}") from error
+    _check_depth(document, depth=1)
+    return underscoreize(document, **camel_case_settings.JSON_UNDERSCOREIZE)
 
 
 def _check_depth(value: object, *, depth: int) -> None:

@@ -7,6 +7,13 @@ from watchpost.core.health import HealthStatus
 ERROR_TYPES = ("validation_error", "client_error", "server_error")
 
 
+def validate_data(serializer_class: type[serializers.Serializer[Any]], data: Any) -> dict[str, Any]:
+    """Return the validated fields of data, or raise ValidationError."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
 class ErrorDetailSerializer(serializers.Serializer[Any]):
     code = serializers.CharField(help_text="Stable identifier for programs.")
     detail = serializers.CharField(help_text="Explanation for developers.")

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from watchpost.events.views import ImageView
+
+urlpatterns = [
+    path("images/<uuid:image_id>/<slug:rendition>.jpg", ImageView.as_view(), name="image"),
+]

@@ -1,5 +1,7 @@
+from typing import Self
+
 from django.db import models
-from django.db.models import Q
+from django.db.models import Prefetch, Q
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
@@ -8,6 +10,17 @@ from watchpost.events.models import Event, EventType, Severity
 from watchpost.sites.models import Camera, Membership
 
 MAX_NOTE_LENGTH = 500
+
+
+class MessageQuerySet(models.QuerySet["Message"]):
+    def prefetch_content(self) -> Self:
+        """Load everything that MessageSerializer reads, in a constant number of queries."""
+        return self.select_related(
+            "event__site", "event__source", "event__camera"
+        ).prefetch_related(
+            "event__images",
+            Prefetch("event__resolutions", Resolution.objects.select_related("user")),
+        )
 
 
 class Message(models.Model):
@@ -33,6 +46,8 @@ class Message(models.Model):
         Camera, on_delete=models.SET_NULL, null=True, related_name="+", db_index=False
     )
     is_unhandled = models.BooleanField()
+
+    objects = MessageQuerySet.as_manager()
 
     class Meta:
         verbose_name = _("message")
@@ -61,6 +76,17 @@ class Message(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def is_read(self) -> bool:
+        return self.read_at is not None
+
+    @property
+    def resolution(self) -> "Resolution | None":
+        """The event's current resolution."""
+        if self.is_unhandled:
+            return None
+        return next((row for row in self.event.resolutions.all() if not row.reopened_at), None)
 
 
 class ResolutionOutcome(models.TextChoices):

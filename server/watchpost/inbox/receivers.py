@@ -1,0 +1,29 @@
+"""Keeps open WebSockets in step with changes in the apps below this one."""
+
+from typing import Any
+from uuid import UUID
+
+from django.db.models.signals import post_delete, post_save
+from django.dispatch import receiver
+
+from watchpost.accounts.models import AuthSession
+from watchpost.events.signals import expired_events_deleted
+from watchpost.inbox.publishing import CloseCode, close_connections, publish_messages_changed
+from watchpost.sites.models import Membership
+
+
+@receiver(post_delete, sender=AuthSession)
+def close_session_connections(instance: AuthSession, **kwargs: Any) -> None:
+    close_connections(owner_id=instance.id, code=CloseCode.UNAUTHENTICATED)
+
+
+@receiver([post_save, post_delete], sender=Membership)
+def close_member_connections(instance: Membership, **kwargs: Any) -> None:
+    """Make the member refetch and reconnect; a connection joins its sites' groups only once."""
+    publish_messages_changed(owner_id=instance.user_id)
+    close_connections(owner_id=instance.user_id, code=CloseCode.MEMBERSHIPS_CHANGED)
+
+
+@receiver(expired_events_deleted)
+def publish_expired_events(site_id: UUID, **kwargs: Any) -> None:
+    publish_messages_changed(owner_id=site_id)
