@@ -70,3 +70,15 @@ export const selectListedUploadIds = createSelector([selectUploads], (uploads) =
     ...newestFirst.filter(isFinished),
   ].map(({ id }) => id);
 });
+
+/** Only the first upload in the queue is sending; paused uploads count as waiting. */
+export const selectUploadCounts = createSelector(
+  [selectUnfinishedUploads, selectQueue],
+  (uploads, queue) => {
+    const uploading = queue[0]?.state === "uploading" ? 1 : 0;
+    return {
+      uploading,
+      waiting: uploads.filter(({ state }) => state !== "failed").length - uploading,
+    };
+  },
+);

@@ -72,8 +72,17 @@ function startResumeTaskRegistration({ getState, startListening, services }: Fea
   });
 }
 
-function startVideoImport({ dispatch, getState, services }: FeatureContext): Unsubscribe {
+function startVideoImport({
+  dispatch,
+  getState,
+  startListening,
+  services,
+}: FeatureContext): Unsubscribe {
   void dispatch(importPendingSelection());
+  startListening({
+    predicate: (action) => appActivityChanged.match(action) && action.payload,
+    effect: () => dispatch(importPendingSelection()),
+  });
   return services.uploads.shareReceiver.onShare((selection) => {
     dispatch(shareReceived());
     if (selectCurrentUser(getState()) === null) {

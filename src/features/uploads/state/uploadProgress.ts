@@ -67,7 +67,9 @@ export function selectUploadProgress(state: RootState, upload: Upload): UploadPr
     upload,
     status,
     bytesSent,
-    percent: Math.floor((100 * bytesSent) / upload.sizeBytes),
+    // Bytes that have left the phone may still fail, so only the server's confirmation is 100%.
+    percent:
+      status === "completed" ? 100 : Math.min(99, Math.floor((100 * bytesSent) / upload.sizeBytes)),
     bytesPerSec,
     remainingSec: bytesPerSec ? Math.ceil((upload.sizeBytes - bytesSent) / bytesPerSec) : null,
     retry: status === "retrying" ? (transfer?.retry ?? null) : null,
