@@ -1,0 +1,69 @@
+import { parseISO } from "date-fns/parseISO";
+
+import type { Message } from "@/services/api/schema";
+
+import { isIdGreater } from "./messageIds";
+
+/** A message's sort key. It never changes, so a list row can use it as a stable prop. */
+export interface IndexEntry {
+  id: string;
+  occurredAtMs: number;
+}
+
+/**
+ * Entries in the server's order: newest first, then by descending id. The functions below return
+ * frozen arrays, which Immer stores without traversing them.
+ */
+export type MessageIndex = readonly IndexEntry[];
+
+export function createIndexEntry(message: Message): IndexEntry {
+  return { id: message.id, occurredAtMs: parseISO(message.occurredAt).getTime() };
+}
+
+export function isNewer(entry: IndexEntry, otherEntry: IndexEntry): boolean {
+  return entry.occurredAtMs === otherEntry.occurredAtMs
+    ? isIdGreater(entry.id, otherEntry.id)
+    : entry.occurredAtMs > otherEntry.occurredAtMs;
+}
+
+/** Returns, by binary search, the number of entries that are newer than entry. */
+export function countNewerEntries(index: MessageIndex, entry: IndexEntry): number {
+  let low = 0;
+  let high = index.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const middleEntry = index[middle];
+    if (middleEntry && isNewer(middleEntry, entry)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Returns the number of entries that are newer than entry or equal to it. */
+export function countEntriesThrough(index: MessageIndex, entry: IndexEntry): number {
+  const newerCount = countNewerEntries(index, entry);
+  return index[newerCount]?.id === entry.id ? newerCount + 1 : newerCount;
+}
+
+/** Returns index itself when it already contains entry. */
+export function insertEntry(index: MessageIndex, entry: IndexEntry): MessageIndex {
+  const position = countNewerEntries(index, entry);
+  if (index[position]?.id === entry.id) {
+    return index;
+  }
+  const entries = [...index];
+  entries.splice(position, 0, entry);
+  return Object.freeze(entries);
+}
+
+/** Returns index itself when messageIds is empty. */
+export function removeEntries(index: MessageIndex, messageIds: string[]): MessageIndex {
+  if (messageIds.length === 0) {
+    return index;
+  }
+  const removedIds = new Set(messageIds);
+  return Object.freeze(index.filter((entry) => !removedIds.has(entry.id)));
+}

@@ -1,0 +1,90 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+
+import { selectAuthStatus } from "@/features/auth/state";
+import { selectIsAppActive, selectIsOnline } from "@/features/connectivity/state";
+import type { Message } from "@/services/api/schema";
+import type { RootState } from "@/store/types";
+
+import { isFilterEmpty, matchesFilter } from "./messageFilter";
+import { countEntriesThrough, type MessageIndex } from "./messageIndex";
+import { selectFilter, selectHasRefreshFailed, selectPageBoundary } from "./messageListSlice";
+import { selectIsLive } from "./messageSyncSlice";
+import { getRecord, type MessageTable } from "./messageTable";
+import { applyChanges } from "./pendingChange";
+import { selectPendingChanges } from "./pendingChangesSlice";
+import { applyChangesToCounts, type UnreadCounts } from "./unreadCounts";
+
+export type ConnectionStatus = "live" | "connecting" | "unreachable" | "offline";
+
+const selectTable = (state: RootState): MessageTable => state.messageCache.table;
+const selectIndex = (state: RootState): MessageIndex => state.messageCache.index;
+const selectServerCounts = (state: RootState): UnreadCounts => state.messageCache.unreadCounts;
+
+export const selectRevision = (state: RootState): number => state.messageCache.revision;
+export const selectGreatestId = (state: RootState): string | null => state.messageCache.greatestId;
+export const selectLastUpdatedAt = (state: RootState): string | null =>
+  state.messageCache.lastUpdatedAt;
+
+/** Whether the last summary found any message, read or unread. */
+export const selectHasMessages = (state: RootState): boolean =>
+  state.messageCache.lastCountedId !== null;
+
+/** Returns the cached message with the pending changes applied. */
+export function selectMessageById(state: RootState, messageId: string): Message | undefined {
+  const record = getRecord(selectTable(state), messageId);
+  return record && applyChanges(record.message, selectPendingChanges(state));
+}
+
+export const selectUnreadCounts = createSelector(
+  [selectServerCounts, selectTable, selectPendingChanges],
+  applyChangesToCounts,
+);
+
+export function selectUnreadCount(state: RootState): number {
+  const { critical, warning, info } = selectUnreadCounts(state);
+  return critical + warning + info;
+}
+
+const selectLoadedEntries = createSelector([selectIndex, selectPageBoundary], (index, boundary) =>
+  boundary ? index.slice(0, countEntriesThrough(index, boundary.lastEntry)) : index,
+);
+
+function haveSameEntries(index: MessageIndex, otherIndex: MessageIndex): boolean {
+  return index.length === otherIndex.length && index.every((entry, i) => entry === otherIndex[i]);
+}
+
+const selectFilteredEntries = createSelector(
+  [selectLoadedEntries, selectFilter, selectTable, selectPendingChanges],
+  (entries, filter, table, changes): MessageIndex =>
+    entries.filter((entry) => {
+      const record = getRecord(table, entry.id);
+      return record && matchesFilter(applyChanges(record.message, changes), filter);
+    }),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameEntries } },
+);
+
+/** Returns the Inbox's rows. The array changes only when a row is added or removed. */
+export function selectListEntries(state: RootState): MessageIndex {
+  return isFilterEmpty(selectFilter(state))
+    ? selectLoadedEntries(state)
+    : selectFilteredEntries(state);
+}
+
+export function selectConnectionStatus(state: RootState): ConnectionStatus {
+  if (!selectIsOnline(state)) {
+    return "offline";
+  }
+  if (selectHasRefreshFailed(state)) {
+    return "unreachable";
+  }
+  return selectIsLive(state) ? "live" : "connecting";
+}
+
+export function selectCanRequest(state: RootState): boolean {
+  return selectAuthStatus(state) === "signedIn" && selectIsOnline(state);
+}
+
+/** Whether the Inbox is kept current: signed in, online and in the foreground. */
+export function selectIsSyncEnabled(state: RootState): boolean {
+  return selectCanRequest(state) && selectIsAppActive(state);
+}

@@ -1,0 +1,55 @@
+import type { Message } from "@/services/api/schema";
+
+export interface MessageRecord {
+  /** The server's state, without pending changes. */
+  message: Message;
+  /** The cache revision of the last live frame or confirmed change; 0 when there was none. */
+  revision: number;
+}
+
+type Shard = Readonly<Record<string, MessageRecord>>;
+
+/**
+ * Records by message id, split into shards. An immutable update copies one shard, whereas an entity
+ * adapter copies a map of every cached message.
+ */
+export type MessageTable = readonly Shard[];
+
+// A prime, because a user's ids advance in steps of the site's member count.
+const SHARD_COUNT = 251;
+
+function getShardIndex(messageId: string): number {
+  return Number(messageId) % SHARD_COUNT;
+}
+
+function updateShard(
+  table: MessageTable,
+  messageId: string,
+  getNextShard: (shard: Shard) => Shard,
+): MessageTable {
+  const shardIndex = getShardIndex(messageId);
+  return table.map((shard, index) => (index === shardIndex ? getNextShard(shard) : shard));
+}
+
+export function createMessageTable(): MessageTable {
+  return Array.from({ length: SHARD_COUNT }, () => ({}));
+}
+
+export function getRecord(table: MessageTable, messageId: string): MessageRecord | undefined {
+  return table[getShardIndex(messageId)]?.[messageId];
+}
+
+export function listRecords(table: MessageTable): MessageRecord[] {
+  return table.flatMap((shard) => Object.values(shard));
+}
+
+export function setRecord(table: MessageTable, record: MessageRecord): MessageTable {
+  const { id } = record.message;
+  return updateShard(table, id, (shard) => ({ ...shard, [id]: record }));
+}
+
+export function deleteRecord(table: MessageTable, messageId: string): MessageTable {
+  return updateShard(table, messageId, (shard) =>
+    Object.fromEntries(Object.entries(shard).filter(([id]) => id !== messageId)),
+  );
+}
