@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import Animated, { FadeIn } from "react-native-reanimated";
+
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { createStyles } from "@/features/messages/styles/inbox/newMessagesButton.styles";
+import { useStyles, useTheme } from "@/theme";
+
+interface NewMessagesButtonProps {
+  messageCount: number;
+  onPress: () => void;
+}
+
+export function NewMessagesButton({ messageCount, onPress }: NewMessagesButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { durationMs } = useTheme();
+  const { t } = useTranslation("inbox");
+
+  return (
+    <Animated.View
+      aria-live="polite"
+      entering={FadeIn.duration(durationMs.short)}
+      style={styles.container}
+    >
+      <Touchable onPress={onPress} style={styles.button} testID="new-messages-button">
+        <Icon name="arrow-up" size={18} color="onPrimary" />
+        <Text variant="rowTitle" color="onPrimary" style={styles.label}>
+          {t("list.newMessages", { count: messageCount })}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
