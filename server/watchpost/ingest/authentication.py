@@ -1,0 +1,47 @@
+"""Authentication of event sources by their token."""
+
+from typing import Any
+
+from django.contrib.auth.models import AnonymousUser
+from drf_spectacular.extensions import OpenApiAuthenticationExtension
+from rest_framework.authentication import BaseAuthentication
+from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
+from rest_framework.request import Request
+
+from watchpost.sites.models import EventSource
+from watchpost.sites.services import find_source_by_token
+
+
+class SourceTokenAuthentication(BaseAuthentication):
+    """Requires a source token in the Authorization header. request.auth is the EventSource."""
+
+    def authenticate(self, request: Request) -> tuple[AnonymousUser, EventSource]:
+        source = find_source_by_token(self.get_token(request))
+        if source is None:
+            raise AuthenticationFailed("The source token is unknown or has been rotated.")
+        return AnonymousUser(), source
+
+    def authenticate_header(self, request: Request) -> str:
+        return "Bearer"
+
+    def get_token(self, request: Request) -> str:
+        scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+        if scheme.lower() != "bearer":
+            raise NotAuthenticated("Expected the header Authorization: Bearer <source token>.")
+        return token.strip()
+
+
+class PathTokenAuthentication(SourceTokenAuthentication):
+    """Reads the token from the URL, for devices that cannot send a bearer header."""
+
+    def get_token(self, request: Request) -> str:
+        assert request.resolver_match is not None
+        return str(request.resolver_match.kwargs["token"])
+
+
+class SourceTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]  # drf-spectacular's __init_subclass__ has no annotations.
+    target_class = SourceTokenAuthentication
+    name = "sourceToken"
+
+    def get_security_definition(self, auto_schema: Any) -> dict[str, str]:
+        return {"type": "http", "scheme": "bearer"}

@@ -1,0 +1,27 @@
+"""Records a source's contacts and rejections for the admin and the offline banner."""
+
+from django.utils import timezone
+from django.utils.text import Truncator
+
+from watchpost.sites.models import EventSource
+
+MAX_REJECTION_REASON_LENGTH = 500
+
+
+def record_contact(source: EventSource) -> None:
+    EventSource.objects.filter(id=source.id).update(last_seen_at=timezone.now())
+
+
+def record_heartbeat(source: EventSource) -> None:
+    """Record a contact and start offline monitoring for source."""
+    now = timezone.now()
+    EventSource.objects.filter(id=source.id).update(last_seen_at=now, last_heartbeat_at=now)
+
+
+def record_rejection(source: EventSource, reason: str) -> None:
+    # The reason quotes the payload, and PostgreSQL cannot store NUL or a lone surrogate.
+    truncated_reason = Truncator(reason).chars(MAX_REJECTION_REASON_LENGTH)
+    printable_reason = "".join(filter(str.isprintable, truncated_reason))
+    EventSource.objects.filter(id=source.id).update(
+        last_rejected_at=timezone.now(), last_rejection_reason=printable_reason
+    )
