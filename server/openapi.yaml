@@ -415,6 +415,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /events:
+    post:
+      operationId: createEvent
+      description: Report an event to the members of the source's site. A repeated
+        externalId gets 200.
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MultipartEventRequest'
+        required: true
+      security:
+      - sourceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /events/heartbeat:
+    post:
+      operationId: createHeartbeat
+      description: Report that the source is running. It is offline after 5 minutes
+        without contact.
+      tags:
+      - events
+      security:
+      - sourceToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: getHealth
@@ -437,6 +492,41 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /hik/{token}:
+    post:
+      operationId: createHikvisionAlert
+      description: Receive an EventNotificationAlert from a Hikvision camera or recorder.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - hik
+      requestBody:
+        content:
+          application/xml:
+            schema:
+              type: object
+              additionalProperties: {}
+          application/json:
+            schema:
+              type: object
+              additionalProperties: {}
+          multipart/form-data:
+            schema:
+              type: object
+              additionalProperties: {}
+      responses:
+        '200':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1251,6 +1341,28 @@ components:
       - width
       - x
       - y
+    BoxRequest:
+      type: object
+      description: Matches keys regardless of case and separators, and treats null
+        and blank as absent.
+      properties:
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        width:
+          type: number
+          format: double
+        height:
+          type: number
+          format: double
+      required:
+      - height
+      - width
+      - x
+      - y
     Camera:
       type: object
       properties:
@@ -1308,6 +1420,24 @@ components:
       required:
       - box
       - confidence
+      - label
+    DetectionRequest:
+      type: object
+      description: Matches keys regardless of case and separators, and treats null
+        and blank as absent.
+      properties:
+        label:
+          type: string
+          maxLength: 100
+        confidence:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        box:
+          $ref: '#/components/schemas/BoxRequest'
+      required:
+      - box
       - label
     Device:
       type: object
@@ -1395,6 +1525,51 @@ components:
       - client_error
       - server_error
       type: string
+    EventRequest:
+      type: object
+      description: Matches keys regardless of case and separators, and treats null
+        and blank as absent.
+      properties:
+        type:
+          $ref: '#/components/schemas/EventType'
+        severity:
+          $ref: '#/components/schemas/Severity'
+        externalId:
+          type: string
+          maxLength: 255
+        occurredAt:
+          oneOf:
+          - type: string
+            format: date-time
+          - type: number
+        cameraName:
+          type: string
+          maxLength: 200
+        zoneName:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 255
+        body:
+          type: string
+          maxLength: 10000
+        reportKind:
+          $ref: '#/components/schemas/ReportKind'
+        webUrl:
+          type: string
+          maxLength: 2048
+        dwellSeconds:
+          type: number
+          format: double
+          maximum: 31536000
+          minimum: 0
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImageRequest'
+      required:
+      - type
     EventType:
       enum:
       - person_detected
@@ -1423,6 +1598,38 @@ components:
       - degraded
       - unavailable
       type: string
+    ImageRequest:
+      type: object
+      description: Matches keys regardless of case and separators, and treats null
+        and blank as absent.
+      properties:
+        base64Data:
+          type: string
+          format: byte
+        detections:
+          type: array
+          items:
+            $ref: '#/components/schemas/DetectionRequest'
+        zonePolygon:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointRequest'
+    IngestResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipientCount:
+          type: integer
+        warnings:
+          type: array
+          items:
+            type: string
+      required:
+      - id
+      - recipientCount
+      - warnings
     Language:
       enum:
       - en
@@ -1638,6 +1845,19 @@ components:
           const: messages.changed
       required:
       - type
+    MultipartEventRequest:
+      type: object
+      description: The multipart form of an event, with its image files.
+      properties:
+        event:
+          $ref: '#/components/schemas/EventRequest'
+        images:
+          type: array
+          items:
+            type: string
+            format: binary
+      required:
+      - event
     'Null':
       type: 'null'
     OfflineSource:
@@ -1696,6 +1916,24 @@ components:
         y:
           type: number
           format: double
+      required:
+      - x
+      - y
+    PointRequest:
+      type: object
+      description: Matches keys regardless of case and separators, and treats null
+        and blank as absent.
+      properties:
+        x:
+          type: number
+          format: double
+          maximum: 2
+          minimum: -1
+        y:
+          type: number
+          format: double
+          maximum: 2
+          minimum: -1
       required:
       - x
       - y
@@ -2096,6 +2334,9 @@ components:
       scheme: bearer
       bearerFormat: JWT
     analysisServiceToken:
+      type: http
+      scheme: bearer
+    sourceToken:
       type: http
       scheme: bearer
     uploadToken:
