@@ -1,6 +1,6 @@
 """Checks that every app's translation catalogs are complete and current.
 
-To update them, run in server/watchpost:
+To update an app's catalogs, run in its directory:
     django-admin makemessages --locale de --locale hu --no-location --no-obsolete
     django-admin compilemessages
 """
@@ -16,10 +16,11 @@ from django.conf import settings
 from django.core.management import call_command
 
 APPS_DIRECTORY = settings.BASE_DIR / "watchpost"
+APP_NAMES = sorted(path.parent.name for path in APPS_DIRECTORY.glob("*/__init__.py"))
 LANGUAGES = [code for code, _name in settings.LANGUAGES if code != settings.LANGUAGE_CODE]
 CATALOG_PATHS = [
-    f"{locale_directory.parent.name}/locale/{language}/LC_MESSAGES/django.po"
-    for locale_directory in sorted(APPS_DIRECTORY.glob("*/locale"))
+    f"{app_name}/locale/{language}/LC_MESSAGES/django.po"
+    for app_name in APP_NAMES
     for language in LANGUAGES
 ]
 PLACEHOLDER_PATTERN = re.compile(r"%(?:\(\w+\))?[sd]|\{\w*\}")
@@ -34,13 +35,22 @@ def extracted_directory(tmp_path_factory):
         pytest.skip("GNU gettext is not installed")
     output_directory = tmp_path_factory.mktemp("catalogs") / "watchpost"
     shutil.copytree(APPS_DIRECTORY, output_directory, ignore=shutil.ignore_patterns("__pycache__"))
-    with chdir(output_directory):
-        call_command("makemessages", locale=LANGUAGES, no_obsolete=True, verbosity=0)
+    for app_name in APP_NAMES:
+        (output_directory / app_name / "locale").mkdir(exist_ok=True)
+        with chdir(output_directory / app_name):
+            call_command("makemessages", locale=LANGUAGES, no_obsolete=True, verbosity=0)
     return output_directory
 
 
 def read_entries(catalog_path, directory=APPS_DIRECTORY):
-    return polib.pofile(str(directory / catalog_path))
+    """Return no entries for an app without translatable text, which has no catalog."""
+    po_path = directory / catalog_path
+    return polib.pofile(str(po_path)) if po_path.exists() else []
+
+
+def read_compiled_entries(catalog_path):
+    mo_path = (APPS_DIRECTORY / catalog_path).with_suffix(".mo")
+    return polib.mofile(str(mo_path)) if mo_path.exists() else []
 
 
 def get_translations(entry):
@@ -77,6 +87,6 @@ def test_every_translation_has_the_placeholders_of_its_message(catalog_path):
 
 
 def test_compiled_catalog_is_current(catalog_path):
-    compiled_entries = polib.mofile(str((APPS_DIRECTORY / catalog_path).with_suffix(".mo")))
+    compiled_entries = read_compiled_entries(catalog_path)
 
     assert map_translations(compiled_entries) == map_translations(read_entries(catalog_path))

@@ -5,6 +5,7 @@ from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from watchpost.accounts import tasks
+from watchpost.accounts.deletion import lock_and_delete
 from watchpost.accounts.errors import EmailInUseError, InvalidCredentialsError
 from watchpost.accounts.models import AuthSession, User, get_session_expiry
 from watchpost.accounts.throttling import (
@@ -81,7 +82,7 @@ def update_account(user: User, **changes: str) -> None:
 
 def delete_account(user: User) -> None:
     """Delete user. Dependent apps delete their rows by cascade, and their files on post_delete."""
-    user.delete()
+    lock_and_delete(user)
 
 
 def confirm_email(user: User) -> None:

@@ -15,6 +15,7 @@ from watchpost.accounts.authentication import (
     get_request_user,
 )
 from watchpost.accounts.throttling import get_client_address
+from watchpost.core.views import PublicAPIView
 
 
 def _get_client(request: Request) -> services.Client:
@@ -28,20 +29,9 @@ def _validate_body(serializer: Serializer[Any]) -> dict[str, Any]:
     return dict(serializer.validated_data)
 
 
-class PublicAPIView(APIView):
-    """Ignores the Authorization header, so that an expired token cannot prevent a sign-in."""
-
-    authentication_classes = ()
-    permission_classes = ()
-
-    def get_authenticate_header(self, request: Request) -> str:
-        # Without a WWW-Authenticate value, DRF answers AuthenticationFailed with 403.
-        return SessionJWTAuthentication().authenticate_header(request)
-
-
 class SignUpView(PublicAPIView):
     @extend_schema(
-        operation_id="signUp",
+        operation_id="sign_up",
         request=serializers.SignUpRequestSerializer,
         responses={201: serializers.AuthResponseSerializer},
     )
@@ -59,7 +49,7 @@ class SignUpView(PublicAPIView):
 
 class SignInView(PublicAPIView):
     @extend_schema(
-        operation_id="signIn",
+        operation_id="sign_in",
         request=serializers.SignInRequestSerializer,
         responses={200: serializers.AuthResponseSerializer},
     )
@@ -71,8 +61,12 @@ class SignInView(PublicAPIView):
 
 
 class RefreshView(PublicAPIView):
+    def get_authenticate_header(self, request: Request) -> str:
+        # Without a WWW-Authenticate value, DRF answers AuthenticationFailed with 403.
+        return SessionJWTAuthentication().authenticate_header(request)
+
     @extend_schema(
-        operation_id="refreshSession",
+        operation_id="refresh_session",
         request=serializers.RefreshRequestSerializer,
         responses={200: serializers.TokenPairSerializer},
     )
@@ -84,7 +78,7 @@ class RefreshView(PublicAPIView):
 
 
 class SignOutView(APIView):
-    @extend_schema(operation_id="signOut", request=None, responses={204: None})
+    @extend_schema(operation_id="sign_out", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         """Revoke both tokens, remove the session's device and close its WebSocket."""
         services.sign_out(get_request_session(request))
@@ -93,7 +87,7 @@ class SignOutView(APIView):
 
 class PasswordResetView(PublicAPIView):
     @extend_schema(
-        operation_id="requestPasswordReset",
+        operation_id="request_password_reset",
         request=serializers.PasswordResetRequestSerializer,
         responses={204: None},
     )
@@ -105,13 +99,13 @@ class PasswordResetView(PublicAPIView):
 
 
 class AccountView(APIView):
-    @extend_schema(operation_id="getAccount", responses=serializers.UserSerializer)
+    @extend_schema(operation_id="get_account", responses=serializers.UserSerializer)
     def get(self, request: Request) -> Response:
         """Return the signed-in user."""
         return Response(serializers.UserSerializer(get_request_user(request)).data)
 
     @extend_schema(
-        operation_id="updateAccount",
+        operation_id="update_account",
         request=serializers.AccountUpdateSerializer,
         responses=serializers.UserSerializer,
     )
@@ -122,7 +116,7 @@ class AccountView(APIView):
         services.update_account(user, **body)
         return Response(serializers.UserSerializer(user).data)
 
-    @extend_schema(operation_id="deleteAccount", responses={204: None})
+    @extend_schema(operation_id="delete_account", responses={204: None})
     def delete(self, request: Request) -> Response:
         """Delete the account with its messages, devices, preferences, sessions and videos."""
         services.delete_account(get_request_user(request))

@@ -27,6 +27,11 @@ class InvitationSignUpForm(NewPasswordForm):
             gettext(
                 "I accept the <a {terms}>Terms of use</a> and the <a {privacy}>Privacy policy</a>."
             ),
-            terms=format_html('href="{}" target="_blank"', settings.TERMS_URL),
-            privacy=format_html('href="{}" target="_blank"', settings.PRIVACY_URL),
+            terms=_build_link_attributes(settings.TERMS_URL),
+            privacy=_build_link_attributes(settings.PRIVACY_URL),
         )
+
+
+def _build_link_attributes(url: str) -> str:
+    """Return no attributes for an unconfigured url, which makes the anchor plain text."""
+    return format_html('href="{}" target="_blank"', url) if url else ""

@@ -1,6 +1,8 @@
+from typing import Any
+
 from rest_framework import serializers
 
-from watchpost.sites.models import Camera, EventSource, Site
+from watchpost.sites.models import Camera, EventSource
 
 
 class CameraSerializer(serializers.Serializer[Camera]):
@@ -14,7 +16,7 @@ class OfflineSourceSerializer(serializers.Serializer[EventSource]):
     last_seen_at = serializers.DateTimeField()
 
 
-class SiteSerializer(serializers.Serializer[Site]):
+class SiteSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     name = serializers.CharField()
     cameras = CameraSerializer(many=True, source="list_cameras")

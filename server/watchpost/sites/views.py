@@ -9,7 +9,7 @@ from watchpost.sites.serializers import SiteSerializer
 
 
 class SiteListView(APIView):
-    @extend_schema(operation_id="listSites", responses=SiteSerializer(many=True))
+    @extend_schema(operation_id="list_sites", responses=SiteSerializer(many=True))
     def get(self, request: Request) -> Response:
         """List the user's sites with their cameras and offline sources.
 

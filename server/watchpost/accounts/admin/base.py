@@ -1,12 +1,11 @@
 from collections.abc import Iterable
-from typing import TYPE_CHECKING
 
 from django.db.models import Model
 from django.http import HttpRequest
+from django_stubs_ext import StrOrPromise
 from unfold.admin import ModelAdmin
 
-if TYPE_CHECKING:
-    from django_stubs_ext import StrOrPromise
+from watchpost.accounts.deletion import lock_and_delete
 
 
 class CascadingDeleteAdmin(ModelAdmin):
@@ -16,9 +15,16 @@ class CascadingDeleteAdmin(ModelAdmin):
     model is read-only in the admin, as push deliveries are.
     """
 
-    deletion_notice: "StrOrPromise"
+    deletion_notice: StrOrPromise
 
     def get_deleted_objects(
         self, objs: Iterable[Model], request: HttpRequest
     ) -> tuple[list[str], dict[str, int], set[str], list[str]]:
         return [*map(str, objs), str(self.deletion_notice)], {}, set(), []
+
+    def delete_model(self, request: HttpRequest, obj: Model) -> None:
+        lock_and_delete(obj)
+
+    def delete_queryset(self, request: HttpRequest, queryset: Iterable[Model]) -> None:
+        for instance in queryset:
+            lock_and_delete(instance)

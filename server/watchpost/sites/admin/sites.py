@@ -1,5 +1,5 @@
 from django.contrib import admin
-from django.db.models import Count, QuerySet
+from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.urls import reverse
@@ -53,30 +53,33 @@ class SiteAdmin(CascadingDeleteAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Site]:
         sites: QuerySet[Site] = super().get_queryset(request)
-        return sites.annotate(
-            member_count=Count("memberships", distinct=True),
-            source_count=Count("sources", distinct=True),
-        )
+        return sites.prefetch_related("memberships", "sources")
 
     def get_inlines(self, request: HttpRequest, obj: Site | None) -> list[type[TabularInline]]:
         return [MembershipInline, InvitationInline, EventSourceInline] if obj else []
 
-    @admin.display(description=_("members"), ordering="member_count")
+    def has_invite_permission(self, request: HttpRequest, object_id: str | None = None) -> bool:
+        return request.user.has_perm("sites.add_invitation")
+
+    def has_add_source_permission(self, request: HttpRequest, object_id: str | None = None) -> bool:
+        return request.user.has_perm("sites.add_eventsource")
+
+    @admin.display(description=_("members"))
     def get_member_count(self, site: Site) -> int:
-        return site.member_count
+        return site.memberships.count()
 
-    @admin.display(description=_("event sources"), ordering="source_count")
+    @admin.display(description=_("event sources"))
     def get_source_count(self, site: Site) -> int:
-        return site.source_count
+        return site.sources.count()
 
-    @admin.display(description=_("retention in days"), empty_value=_("Unlimited"))
-    def get_retention(self, site: Site) -> int | None:
-        return site.retention_days
+    @admin.display(description=_("retention in days"), ordering="retention_days")
+    def get_retention(self, site: Site) -> str:
+        return str(site.retention_days or _("Unlimited"))
 
-    @action(description=_("Invite a member"), icon="mail", permissions=["sites.add_invitation"])
+    @action(description=_("Invite a member"), icon="mail", permissions=["invite"])
     def invite_member(self, request: HttpRequest, object_id: str) -> HttpResponse:
         return redirect(reverse("admin:sites_invitation_add", query={"site": object_id}))
 
-    @action(description=_("Add an event source"), icon="hub", permissions=["sites.add_eventsource"])
+    @action(description=_("Add an event source"), icon="hub", permissions=["add_source"])
     def add_source(self, request: HttpRequest, object_id: str) -> HttpResponse:
         return redirect(reverse("admin:sites_eventsource_add", query={"site": object_id}))
