@@ -1,0 +1,14 @@
+from django.apps import AppConfig
+from django.core import checks
+from django.utils.translation import gettext_lazy as _
+
+
+class PushConfig(AppConfig):
+    name = "watchpost.push"
+    verbose_name = _("Push notifications")
+
+    def ready(self) -> None:
+        # The check imports models, which are not loaded when this module is imported.
+        from watchpost.push.checks import check_push_backends
+
+        checks.register(check_push_backends, "push", deploy=True)

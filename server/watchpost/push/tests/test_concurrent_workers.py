@@ -1,0 +1,34 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from django.db import connection
+
+from watchpost.push.tasks import send_deliveries
+from watchpost.push.tests.factories import PushDeliveryFactory
+
+
+def send_in_parallel_workers(delivery_ids):
+    def run_task(delivery_id):
+        try:
+            send_deliveries([delivery_id])
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(max_workers=5) as executor:
+        list(executor.map(run_task, delivery_ids))
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_events_get_different_tags(backend, device):
+    deliveries = PushDeliveryFactory.create_batch(10, device=device, severity="critical")
+
+    send_in_parallel_workers([delivery.id for delivery in deliveries])
+
+    assert len({notification.tag for notification in backend.notifications}) == 10
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_workers_send_a_delivery_once(backend):
+    send_in_parallel_workers([PushDeliveryFactory().id] * 10)
+
+    assert len(backend.notifications) == 1
