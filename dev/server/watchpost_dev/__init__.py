@@ -1,0 +1,1 @@
+"""Development additions to the server. The release does not contain this package."""
