@@ -39,6 +39,8 @@ STORAGES = {
 }
 
 UPLOAD_PART_SIZE_BYTES = 16 * 1024**2
+# A part request fails after this long without a byte; its total duration is unlimited.
+UPLOAD_IDLE_TIMEOUT_SECONDS = 60
 UPLOAD_QUOTA_BYTES = _env.int("UPLOAD_QUOTA_BYTES", default=100 * 1024**3)
 
 # The analysis routes are disabled while this is empty.

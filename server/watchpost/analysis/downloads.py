@@ -4,11 +4,12 @@ import asyncio
 import re
 from collections.abc import AsyncIterator, Iterator
 
-from django.http import StreamingHttpResponse
+from django.http import HttpResponse, HttpResponseBase, JsonResponse, StreamingHttpResponse
 from django.utils.http import content_disposition_header, quote_etag
 from rest_framework import status
-from rest_framework.exceptions import APIException
+from rest_framework.request import Request
 
+from watchpost.core.errors import build_client_error
 from watchpost.uploads.database import release_database_connection
 from watchpost.uploads.models import Upload
 from watchpost.uploads.storage import get_multipart_storage
@@ -20,46 +21,59 @@ RANGE_PATTERN = re.compile(
 UNSAFE_FILE_NAME_PATTERN = re.compile(r"[/\\\x00-\x1f\x7f]")
 
 
-class RangeNotSatisfiableError(APIException):
-    status_code = status.HTTP_416_REQUESTED_RANGE_NOT_SATISFIABLE
-    default_code = "range_not_satisfiable"
+def build_video_response(request: Request, upload: Upload) -> HttpResponseBase:
+    headers = _build_video_headers(upload)
+    if request.method == "HEAD":
+        return HttpResponse(headers=headers)
 
+    byte_range = _parse_range_header(request.headers.get("Range", ""), upload.size_bytes)
+    if byte_range is None:
+        return StreamingHttpResponse(_read_video(upload, range(upload.size_bytes)), headers=headers)
+    if len(byte_range) == 0:
+        return _build_range_error_response(upload)
 
-def build_video_response(upload: Upload, *, range_header: str) -> StreamingHttpResponse:
-    requested_range = parse_range_header(range_header, size_bytes=upload.size_bytes)
-    byte_range = requested_range or range(upload.size_bytes)
-    file_name = UNSAFE_FILE_NAME_PATTERN.sub("_", upload.file_name)
-
-    release_database_connection()
-    response = StreamingHttpResponse(
-        _iterate_in_threads(get_multipart_storage().read_video(upload, byte_range)),
-        content_type=upload.mime_type,
-        headers={
-            "Accept-Ranges": "bytes",
-            "Content-Disposition": content_disposition_header(True, file_name),
-            "Content-Length": len(byte_range),
-            "ETag": quote_etag(str(upload.id)),
-        },
+    headers["Content-Length"] = str(len(byte_range))
+    headers["Content-Range"] = f"bytes {byte_range[0]}-{byte_range[-1]}/{upload.size_bytes}"
+    return StreamingHttpResponse(
+        _read_video(upload, byte_range), status=status.HTTP_206_PARTIAL_CONTENT, headers=headers
     )
-    if requested_range:
-        response.status_code = status.HTTP_206_PARTIAL_CONTENT
-        response["Content-Range"] = f"bytes {byte_range[0]}-{byte_range[-1]}/{upload.size_bytes}"
-    return response
 
 
-def parse_range_header(header: str, *, size_bytes: int) -> range | None:
-    """Return the requested offsets, or None unless header is a single range (RFC 9110, 14.2)."""
+def _build_video_headers(upload: Upload) -> dict[str, str]:
+    file_name = UNSAFE_FILE_NAME_PATTERN.sub("_", upload.file_name)
+    disposition = content_disposition_header(as_attachment=True, filename=file_name)
+    return {
+        "Accept-Ranges": "bytes",
+        "Content-Disposition": str(disposition),
+        "Content-Length": str(upload.size_bytes),
+        "Content-Type": upload.mime_type,
+        "ETag": quote_etag(str(upload.id)),
+    }
+
+
+def _parse_range_header(header: str, size_bytes: int) -> range | None:
+    """Return the selected offsets, or None unless header is a single range (RFC 9110, 14.2)."""
     match = RANGE_PATTERN.fullmatch(header)
     if match is None:
         return None
-
     if match["suffix_length"]:
-        start, stop = max(size_bytes - int(match["suffix_length"]), 0), size_bytes
-    else:
-        start, stop = int(match["first"]), min(int(match["last"] or size_bytes) + 1, size_bytes)
-    if start >= stop:
-        raise RangeNotSatisfiableError(f"{header} selects none of the {size_bytes} bytes.")
-    return range(start, stop)
+        return range(max(size_bytes - int(match["suffix_length"]), 0), size_bytes)
+    stop = int(match["last"]) + 1 if match["last"] else size_bytes
+    return range(int(match["first"]), min(stop, size_bytes))
+
+
+def _build_range_error_response(upload: Upload) -> JsonResponse:
+    detail = f"Range selects none of the video's {upload.size_bytes} bytes."
+    return JsonResponse(
+        build_client_error(code="range_not_satisfiable", detail=detail),
+        status=status.HTTP_416_REQUESTED_RANGE_NOT_SATISFIABLE,
+        headers={"Content-Range": f"bytes */{upload.size_bytes}"},
+    )
+
+
+def _read_video(upload: Upload, byte_range: range) -> AsyncIterator[bytes]:
+    release_database_connection()
+    return _iterate_in_threads(get_multipart_storage().read_video(upload, byte_range))
 
 
 async def _iterate_in_threads(blocks: Iterator[bytes]) -> AsyncIterator[bytes]:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import StreamingHttpResponse
+from django.http import HttpResponseBase
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import status
@@ -81,9 +81,9 @@ class VideoDownloadView(PublicAPIView):
         ],
         responses={(200, "video/*"): OpenApiTypes.BINARY, (206, "video/*"): OpenApiTypes.BINARY},
     )
-    def get(self, request: Request, upload_id: UUID) -> StreamingHttpResponse:
+    def get(self, request: Request, upload_id: UUID) -> HttpResponseBase:
         """Download a video through the downloadUrl of the upload list."""
         signature = request.query_params.get("signature", "")
         check_download_signature(upload_id=upload_id, signature=signature)
         upload = services.get_completed_upload(upload_id)
-        return build_video_response(upload, range_header=request.headers.get("Range", ""))
+        return build_video_response(request, upload)

@@ -9,12 +9,12 @@ import re
 from typing import Any
 
 from asgiref.typing import ASGI3Application, ASGIReceiveCallable, ASGISendCallable, Scope
+from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 
 from watchpost.uploads.errors import BodyTimeoutError
 
 PART_PATH_PATTERN = re.compile(r"/uploads/[^/]+/parts/\d+")
-BODY_IDLE_TIMEOUT_SEC = 60
 
 
 class RequestBodyStream:
@@ -38,11 +38,12 @@ class RequestBodyStream:
         self._has_more_body = False
 
     async def _receive_chunk(self) -> tuple[bytes, bool]:
+        timeout_seconds = settings.UPLOAD_IDLE_TIMEOUT_SECONDS
         try:
-            async with asyncio.timeout(BODY_IDLE_TIMEOUT_SEC):
+            async with asyncio.timeout(timeout_seconds):
                 message = await self._receive()
         except TimeoutError as error:
-            raise BodyTimeoutError(f"No byte arrived for {BODY_IDLE_TIMEOUT_SEC} s.") from error
+            raise BodyTimeoutError(f"No byte arrived for {timeout_seconds} s.") from error
         if message["type"] != "http.request":
             return b"", False
         return message.get("body", b""), message.get("more_body", False)

@@ -4,7 +4,7 @@ from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Count, F, Q
+from django.db.models import Count, Q
 from django.http import Http404
 from django.utils import timezone
 
@@ -22,10 +22,11 @@ def clean_up_uploads() -> None:
 
     incomplete_uploads = Upload.objects.filter(state=UploadState.UPLOADING)
     stored_part_count = Count("parts", filter=Q(parts__is_stored=True))
-    for upload in incomplete_uploads.filter(size_bytes__lte=stored_part_count * F("part_size")):
-        # The owner may delete the upload at any time.
-        with suppress(Http404):
-            complete_upload(upload_id=upload.id)
+    for upload in incomplete_uploads.annotate(stored_part_count=stored_part_count):
+        if upload.stored_part_count == upload.part_count:
+            # The owner may delete the upload at any time.
+            with suppress(Http404):
+                complete_upload(upload_id=upload.id)
 
     incomplete_uploads.filter(last_activity_at__lt=timezone.now() - MAX_IDLE_TIME).delete()
 

@@ -13,6 +13,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from watchpost.accounts.models import User
+from watchpost.core.errors import ConflictError
 from watchpost.uploads.errors import PartsMissingError, QuotaExceededError
 from watchpost.uploads.models import Upload, UploadState
 from watchpost.uploads.storage import get_multipart_storage
@@ -47,6 +48,8 @@ def create_upload(
                 duration_sec=duration_sec,
                 part_size=settings.UPLOAD_PART_SIZE_BYTES,
             )
+    if upload.size_bytes != size_bytes:
+        raise ConflictError(f"clientUploadId belongs to an upload of {upload.size_bytes} bytes.")
     # The row is committed first, so that a crash cannot leave files that no row refers to.
     return _create_multipart_upload(upload.id)
 
