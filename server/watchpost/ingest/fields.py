@@ -39,7 +39,7 @@ class LenientSerializer(serializers.Serializer[Any]):
 
     @cached_property
     def _field_names_by_key(self) -> dict[str, str]:
-        return {_normalize_key(field_name): field_name for field_name in self.fields}
+        return {_normalize_key(name): name for name, _field in self.fields.items()}
 
 
 class CaseInsensitiveChoiceField(serializers.ChoiceField):

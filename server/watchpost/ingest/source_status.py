@@ -1,5 +1,6 @@
 """Records a source's contacts and rejections for the admin and the offline banner."""
 
+from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.text import Truncator
 
@@ -25,3 +26,8 @@ def record_rejection(source: EventSource, reason: str) -> None:
     EventSource.objects.filter(id=source.id).update(
         last_rejected_at=timezone.now(), last_rejection_reason=printable_reason
     )
+
+
+def stop_offline_monitoring(sources: QuerySet[EventSource]) -> None:
+    """Stop reporting sources as offline until their next heartbeat."""
+    sources.update(last_heartbeat_at=None)

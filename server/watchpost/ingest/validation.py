@@ -7,7 +7,7 @@ from urllib.parse import urlsplit
 
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext_lazy as _
-from djangorestframework_camel_case.util import camelize
+from rest_framework.settings import api_settings
 
 from watchpost.ingest.inputs import MalformedPayloadError
 
@@ -30,13 +30,13 @@ def validate_http_url(url: str) -> None:
 
 def format_errors(errors: Any) -> str:
     """Return a serializer's nested errors as one line, such as "box.x: A number is required."."""
-    return " ".join(_flatten_errors(camelize(errors), path=()))
+    return " ".join(_flatten_errors(errors, path=()))
 
 
 def _flatten_errors(errors: Any, path: tuple[str, ...]) -> Iterator[str]:
     if isinstance(errors, dict):
         for key, nested_errors in errors.items():
-            nested_path = path if key == "nonFieldErrors" else (*path, str(key))
+            nested_path = path if key == api_settings.NON_FIELD_ERRORS_KEY else (*path, str(key))
             yield from _flatten_errors(nested_errors, nested_path)
     elif isinstance(errors, list):
         for nested_errors in errors:

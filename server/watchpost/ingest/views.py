@@ -1,3 +1,4 @@
+from djangorestframework_camel_case.util import camelize
 from rest_framework.exceptions import ParseError, ValidationError
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -28,5 +29,5 @@ class SourceView(APIView):
             exc = ParseError(str(exc))
         if isinstance(exc, ParseError | ValidationError):
             record_contact(self.source)
-            record_rejection(self.source, format_errors(exc.detail))
+            record_rejection(self.source, format_errors(camelize(exc.detail)))
         return super().handle_exception(exc)

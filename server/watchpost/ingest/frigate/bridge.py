@@ -69,7 +69,7 @@ def _dispatch_item(
 ) -> None:
     if isinstance(item, ReceivedMessage):
         # The time of receipt keeps a backlog in the queue from counting as time in a zone.
-        handler.handle_message(item.topic, item.mqtt_message.payload, now=item.received_at)
+        handler.handle_message(item.topic, bytes(item.mqtt_message.payload), now=item.received_at)
         handler.run_timers(now=item.received_at)
     elif isinstance(item, ConnectionFailure):
         handler.handle_connection_failure(item.reason)

@@ -4,6 +4,8 @@ import base64
 from collections.abc import Sequence
 from typing import Any
 
+from rest_framework import serializers
+
 from watchpost.ingest.generic.serializers import (
     DetectionRequestSerializer,
     ImageRequestSerializer,
@@ -91,7 +93,9 @@ def _parse_detections(
 def _parse_polygon(field_path: str, value: Any, warnings: WarningCollector) -> tuple[Point, ...]:
     if value == []:
         return ()
-    serializer = PointRequestSerializer(
-        many=True, min_length=MIN_POLYGON_POINT_COUNT, max_length=MAX_POLYGON_POINT_COUNT
+    field = serializers.ListField(
+        child=PointRequestSerializer(),
+        min_length=MIN_POLYGON_POINT_COUNT,
+        max_length=MAX_POLYGON_POINT_COUNT,
     )
-    return tuple(warnings.validate_value(field_path, serializer, value) or ())
+    return tuple(warnings.validate_value(field_path, field, value) or ())
