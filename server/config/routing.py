@@ -26,7 +26,8 @@ def create_router(django_application: Any) -> ProtocolTypeRouter:
         },
     )
     # The socket authenticates with a token, not a cookie, so it needs no check of Origin.
-    websocket_application = URLRouter(
-        [path("ws", InboxConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
-    )
-    return ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})
+    websocket_routes: list[Any] = [
+        path("ws", InboxConsumer.as_asgi()),  # type: ignore[arg-type]  # stubbed for views only
+        re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]  # stubbed for views only
+    ]
+    return ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_routes)})

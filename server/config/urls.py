@@ -13,3 +13,5 @@ urlpatterns = [
     path("", include("watchpost.analysis.urls")),
     path("admin/", admin.site.urls),
 ]
+
+handler404 = "watchpost.core.views.handle_unknown_path"

@@ -43,6 +43,7 @@ SPECTACULAR_SETTINGS = {
         "EventType": "watchpost.events.models.EventType",
         "HealthStatus": "watchpost.core.health.HealthStatus",
         "Language": "watchpost.accounts.models.Language",
+        "RemoteUploadState": "watchpost.uploads.models.UploadState",
         "ReportKind": "watchpost.events.models.ReportKind",
         "ResolutionOutcome": "watchpost.inbox.models.ResolutionOutcome",
         "Severity": "watchpost.events.models.Severity",

@@ -12,6 +12,7 @@ import environ
 from config.settings.accounts import *
 from config.settings.admin import *
 from config.settings.api import *
+from config.settings.connections import REDIS_TIMEOUT_SECONDS as REDIS_TIMEOUT_SECONDS
 from config.settings.push import *
 from config.settings.storage import *
 from config.settings.tasks import *

@@ -7,9 +7,10 @@ import re
 SECRET_PATTERNS = tuple(
     re.compile(pattern, re.IGNORECASE)
     for pattern in (
-        # Paths that carry a token: the Hikvision listener and the links in mail.
-        r"(/(?:hik|confirm-email|reset-password|invitations)/)[^\s\"']+",
-        r"([?&]\w*(?:token|password)=|[?&][\w-]*(?:signature|credential)=)[^\s\"'&]+",
+        # The Hikvision listener's path contains the source token.
+        r"(/hik/)[^\s\"']+",
+        # Mailed links and signed URLs.
+        r"([?&][\w-]*(?:token|password|signature|credential)=)[^\s\"'&]+",
         r"(\bBearer )[\w.:~+/=-]{16,}",
         # A JWT.
         r"()\beyJ[\w-]+\.[\w-]+\.[\w-]+",

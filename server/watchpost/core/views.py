@@ -1,4 +1,6 @@
 from django.conf import settings
+from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.views.defaults import page_not_found
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.permissions import AllowAny
@@ -6,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from watchpost.core.errors import build_client_error
 from watchpost.core.health import HealthStatus, get_health_status
 from watchpost.core.serializers import AppConfigSerializer, HealthSerializer
 
@@ -41,3 +44,11 @@ class HealthView(PublicAPIView):
             HealthSerializer({"status": health_status}).data,
             status=status.HTTP_200_OK if is_available else status.HTTP_503_SERVICE_UNAVAILABLE,
         )
+
+
+def handle_unknown_path(request: HttpRequest, exception: Exception) -> HttpResponse:
+    """Answer a browser with a page, and any other client in the API's error format."""
+    if request.get_preferred_type(["application/json", "text/html"]) == "text/html":
+        return page_not_found(request, exception)
+    error = build_client_error(code="not_found", detail="No route matches the path.")
+    return JsonResponse(error, status=status.HTTP_404_NOT_FOUND)

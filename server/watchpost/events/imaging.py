@@ -3,7 +3,7 @@
 import io
 from dataclasses import dataclass
 
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
 
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "BMP")
 MAX_MEGAPIXELS = 50
@@ -37,7 +37,7 @@ def inspect_image(content: bytes) -> ImageInfo:
             return ImageInfo(width=width, height=height, format=str(image.format))
     except Image.DecompressionBombError as error:
         raise InvalidImageError(PIXEL_LIMIT_REASON) from error
-    except Image.UnidentifiedImageError as error:
+    except UnidentifiedImageError as error:
         raise InvalidImageError(f"is not one of {', '.join(SUPPORTED_FORMATS)}") from error
     except Exception as error:
         # Pillow's decoders have no common exception type for a corrupt file.

@@ -33,12 +33,11 @@ class InboxConsumer(AsyncJsonWebsocketConsumer):
             logger.error("A WebSocket was closed, Redis is unavailable: %r", error)
             await send({"type": "websocket.close", "code": CloseCode.TRY_AGAIN_LATER})
         finally:
-            if self._monitor_task:
-                self._monitor_task.cancel()
+            self._cancel_monitor()
 
     async def connect(self) -> None:
         await self.accept()
-        self._monitor_task = asyncio.create_task(self._monitor_connection())
+        self._monitor_task = asyncio.create_task(self._close_after_timeout())
 
     async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
         # Broadcasts keep arriving until the client completes the closing handshake.
@@ -89,19 +88,26 @@ class InboxConsumer(AsyncJsonWebsocketConsumer):
         for group_name in subscription.group_names:
             await self.channel_layer.group_add(group_name, self.channel_name)
         self._subscription = subscription
+        self._cancel_monitor()
+        self._monitor_task = asyncio.create_task(self._monitor_subscription(subscription))
         await self.send_json({"type": "ready"})
 
     async def _answer_ping(self, frame: Any) -> None:
         validate_data(PingFrameSerializer, frame)
         await self.send_json({"type": "pong"})
 
-    async def _monitor_connection(self) -> None:
+    def _cancel_monitor(self) -> None:
+        if self._monitor_task:
+            self._monitor_task.cancel()
+
+    async def _close_after_timeout(self) -> None:
         await asyncio.sleep(settings.WEBSOCKET_AUTHENTICATION_TIMEOUT_SECONDS)
-        if not self._subscription:
-            await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
+        await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
+
+    async def _monitor_subscription(self, subscription: Subscription) -> None:
         while self._subscription:
-            await self._check_subscription(self._subscription)
             await asyncio.sleep(settings.WEBSOCKET_CHECK_INTERVAL_SECONDS)
+            await self._check_subscription(subscription)
 
     async def _check_subscription(self, subscription: Subscription) -> None:
         """Make up for lost broadcasts: Pub/Sub delivers nothing while Redis is down."""

@@ -1,4 +1,3 @@
-from collections.abc import Mapping
 from typing import Any
 
 import django_filters
@@ -8,7 +7,7 @@ from watchpost.accounts.models import User
 from watchpost.inbox.models import Message
 
 # The validated data of a MessageFilterSerializer.
-FilterValues = Mapping[str, Any]
+FilterValues = dict[str, Any]
 
 
 class MessageFilterSet(django_filters.FilterSet):

@@ -83,10 +83,7 @@ class Message(models.Model):
 
     @property
     def resolution(self) -> "Resolution | None":
-        """The event's current resolution."""
-        if self.is_unhandled:
-            return None
-        return next((row for row in self.event.resolutions.all() if not row.reopened_at), None)
+        return None if self.is_unhandled else find_current_resolution(self.event)
 
 
 class ResolutionOutcome(models.TextChoices):
@@ -127,3 +124,8 @@ class Resolution(models.Model):
 
     def __str__(self) -> str:
         return self.get_outcome_display()
+
+
+def find_current_resolution(event: Event) -> Resolution | None:
+    """Filter in Python, so that prefetched resolutions need no query."""
+    return next((row for row in event.resolutions.all() if row.reopened_at is None), None)

@@ -1,0 +1,17 @@
+import pytest
+
+from config import celery_app
+
+
+@pytest.fixture(scope="module")
+def task_names():
+    celery_app.autodiscover_tasks(force=True)
+    return set(celery_app.tasks)
+
+
+def test_every_scheduled_task_exists(task_names, settings):
+    assert {entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()} <= task_names
+
+
+def test_every_routed_task_exists(task_names, settings):
+    assert set(settings.CELERY_TASK_ROUTES) <= task_names

@@ -1,0 +1,15 @@
+from django.db.models import Model
+from django.http import HttpRequest
+
+
+class ReadOnlyAdminMixin:
+    """Leaves a ModelAdmin or an inline with its view permission only."""
+
+    def has_add_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
+        return False
