@@ -29,7 +29,7 @@ function createPlatformProject(platform, otherPlatform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-reanimated/jest/resolver",
-    setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+    setupFiles: ["react-native-gesture-handler/jestSetup.js", "@shopify/flash-list/jestSetup.js"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     testMatch: ["<rootDir>/{src,dev}/**/__tests__/**/*.test.{ts,tsx}"],
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],

@@ -16,7 +16,13 @@ interface ChipProps {
   isMenu?: boolean;
 }
 
-export function Chip({ label, isSelected, onPress, icon, isMenu = false }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  isMenu = false,
+}: ChipProps): ReactElement {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
   const color = isSelected ? "onPrimary" : "text";

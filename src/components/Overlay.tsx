@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from "react-native";
 
@@ -26,6 +27,8 @@ export function Overlay({
 }: OverlayLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
   const wasVisible = useRef(isVisible);
+  // A Modal would stay above the screen that a notification tap opens.
+  const isScreenFocused = useIsFocused();
 
   // Android closes a Modal at once and does not call onDismiss.
   useEffect(() => {
@@ -41,7 +44,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       onRequestClose={onClose}
       onDismiss={onClosed}
     >

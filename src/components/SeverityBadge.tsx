@@ -8,5 +8,7 @@ import { SEVERITY_ICONS } from "./eventPresentation";
 
 export function SeverityBadge({ severity }: { severity: Severity }): ReactElement {
   const { t } = useTranslation("events");
-  return <Badge icon={SEVERITY_ICONS[severity]} label={t(`severity.${severity}`)} tone={severity} />;
+  return (
+    <Badge icon={SEVERITY_ICONS[severity]} label={t(`severity.${severity}`)} tone={severity} />
+  );
 }

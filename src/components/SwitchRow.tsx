@@ -44,7 +44,12 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const createStyles = defineStyles(({ colors, radius }) => ({
-  track: { width: 50, padding: 2, borderRadius: radius.full, backgroundColor: colors.switchTrackOff },
+  track: {
+    width: 50,
+    padding: 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.switchTrackOff,
+  },
   trackOn: { backgroundColor: colors.switchTrackOn },
   thumb: { width: 26, height: 26, borderRadius: radius.full, backgroundColor: colors.switchThumb },
 }));

@@ -10,6 +10,10 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
 /** A Pressable with the app's pressed state and the button role. */
 export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
-    <Pressable role="button" style={({ pressed }) => [style, pressed && PRESSED_STYLE]} {...props} />
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+      {...props}
+    />
   );
 }

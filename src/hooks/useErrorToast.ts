@@ -2,12 +2,13 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ApiError } from "@/services/api/ApiError";
+import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 
 import { useServices } from "./useServices";
 
 /**
- * Returns a function that shows failureText followed by the cause of error.
- * An error other than an ApiError is a defect and goes to the crash reporter.
+ * Returns a function that shows failureText followed by the cause of error. It shows nothing for
+ * an ended session, which Sign in explains.
  */
 export function useErrorToast(): (error: unknown, failureText: string) => void {
   const { toast, crashReporter } = useServices();
@@ -15,9 +16,10 @@ export function useErrorToast(): (error: unknown, failureText: string) => void {
 
   return useCallback(
     (error, failureText) => {
-      if (!(error instanceof ApiError)) {
-        crashReporter.recordError(error);
+      if (error instanceof ApiError && error.isSessionEnded) {
+        return;
       }
+      reportUnexpectedError(crashReporter, error);
       const isUnreachable = error instanceof ApiError && error.kind !== "response";
       toast.showError(`${failureText} ${t(isUnreachable ? "checkConnection" : "tryAgainLater")}`);
     },

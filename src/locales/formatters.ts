@@ -116,7 +116,8 @@ export function createFormatters(language: Language): Formatters {
     formatTime,
     formatDay,
     formatDateTime: (date, now) => `${formatDay(date, now)}, ${formatTime(date)}`,
-    formatExactDateTime: (date, now) => `${formatDay(date, now)}, ${format(date, "pp", { locale })}`,
+    formatExactDateTime: (date, now) =>
+      `${formatDay(date, now)}, ${format(date, "pp", { locale })}`,
     formatTimeOrDateTime: (date, now) =>
       isSameDay(date, now) ? formatTime(date) : `${formatDate(date, now)}, ${formatTime(date)}`,
     formatRelativeTime,

@@ -13,6 +13,7 @@ const fixedColors = {
   headerInactive: "#A9B1C2",
   imageBackdrop: "#000000",
   imageScrim: "rgba(13, 12, 24, 0.72)",
+  viewerScrim: "rgba(0, 0, 0, 0.75)",
   onImage: "#FFFFFF",
   overlayCritical: "#FF4D61",
   overlayWarning: "#FFB020",

@@ -1,0 +1,88 @@
+import { spawnSync } from "node:child_process";
+import path from "node:path";
+
+import concurrently from "concurrently";
+
+import { findServerExecutables } from "./prerequisites";
+
+export interface Command {
+  name: string;
+  command: string;
+  cwd?: string;
+  env: Record<string, string>;
+}
+
+interface ServerOptions {
+  host: string;
+  port: number;
+  env?: Record<string, string>;
+}
+
+/** Lets Expo start without a network, a terminal or a browser. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+  BROWSER: "none",
+  // Expo's server calls Promise.withResolvers, which Node 20 lacks.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --require promise.withresolvers/auto`,
+};
+
+/** Returns command as it runs in server/, in its virtual environment, with the dev settings. */
+export function createServerCommand(
+  name: string,
+  command: string,
+  options: ServerOptions,
+): Command {
+  const env = {
+    DJANGO_SETTINGS_MODULE: "watchpost_dev.settings",
+    PYTHONPATH: path.resolve("dev/server"),
+    PYTHONUNBUFFERED: "1",
+    PUBLIC_BASE_URL: `http://${options.host}:${options.port}`,
+    ...options.env,
+  };
+  return { name, command, cwd: "server", env };
+}
+
+export function activateServerEnvironment(): void {
+  process.env.PATH = [findServerExecutables(), process.env.PATH].join(path.delimiter);
+}
+
+/** Without REDIS_URL the dev settings run tasks inside the server, so there is no worker. */
+export function createServerCommands(options: ServerOptions, granianFlags = ""): Command[] {
+  const { host, port } = options;
+  const commands = {
+    server: `granian --interface asginl --host ${host} --port ${port} --workers-kill-timeout 2 ${granianFlags} config.asgi:application`,
+    ...(process.env.REDIS_URL && {
+      worker:
+        "celery -A config --quiet worker --queues push,default --pool threads --concurrency 8 --without-mingle --without-gossip",
+      beat: "celery -A config --quiet beat",
+    }),
+  };
+  return Object.entries(commands).map(([name, command]) =>
+    createServerCommand(name, command, options),
+  );
+}
+
+/** Runs command to its end, and exits this process if it fails. */
+export function runCommand({ command, cwd, env }: Command): void {
+  const { status } = spawnSync(command, {
+    cwd,
+    env: { ...process.env, ...env },
+    shell: true,
+    stdio: "inherit",
+  });
+  if (status !== 0) {
+    process.exit(status ?? 1);
+  }
+}
+
+/** Runs commands together until Ctrl-C, or until one of them exits. */
+export async function runUntilStopped(commands: Command[]): Promise<void> {
+  const { result } = concurrently(commands, {
+    killOthersOn: ["failure", "success"],
+    prefixColors: ["auto"],
+  });
+  // concurrently has already printed which command failed.
+  await result.catch(() => process.exit(1));
+}

@@ -1,0 +1,33 @@
+import type { Page } from "@playwright/test";
+
+const MOVE_STEP_COUNT = 12;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface Stroke {
+  from: Point;
+  to: Point;
+}
+
+/** Moves one finger along each stroke at the same time, with real touch events. */
+export async function dragFingers(page: Page, ...strokes: Stroke[]) {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (progress: number) =>
+    strokes.map(({ from, to }, id) => ({
+      id,
+      x: from.x + (to.x - from.x) * progress,
+      y: from.y + (to.y - from.y) * progress,
+    }));
+
+  for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: getTouchPoints(step / MOVE_STEP_COUNT),
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await session.detach();
+}

@@ -1,0 +1,4 @@
+export interface OrientationService {
+  allowRotation(): Promise<void>;
+  lockPortrait(): Promise<void>;
+}
