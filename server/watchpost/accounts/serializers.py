@@ -33,6 +33,7 @@ class AccountUpdateSerializer(serializers.ModelSerializer[User]):
     class Meta:
         model = User
         fields = ("name", "locale", "theme")
+        extra_kwargs = {"name": {"required": False}}
 
 
 class SignUpRequestSerializer(serializers.Serializer[Any]):

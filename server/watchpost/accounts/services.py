@@ -108,7 +108,12 @@ def reset_password(*, user: User, password: str, client_address: str) -> None:
     clear_failed_sign_ins(client_address=client_address, email=user.email)
 
 
+@transaction.atomic
 def _start_session(user: User, client: Client) -> AuthResult:
+    # A password reset may have revoked all sessions while the old password was being verified.
+    locked_users = User.objects.select_for_update(no_key=True)
+    if not locked_users.filter(id=user.id, password=user.password).exists():
+        raise InvalidCredentialsError
     _record_client_language(user, client)
     session = AuthSession.objects.create(user=user)
     return AuthResult(**asdict(issue_tokens(session)), user=user)

@@ -1,11 +1,8 @@
-from typing import Any
-
 from django.utils.translation import get_language_from_request
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
 from watchpost.accounts import serializers, services
@@ -15,6 +12,7 @@ from watchpost.accounts.authentication import (
     get_request_user,
 )
 from watchpost.accounts.throttling import get_client_address
+from watchpost.core.serializers import validate_data
 from watchpost.core.views import PublicAPIView
 
 
@@ -22,11 +20,6 @@ def _get_client(request: Request) -> services.Client:
     return services.Client(
         address=get_client_address(request), language=get_language_from_request(request)
     )
-
-
-def _validate_body(serializer: Serializer[Any]) -> dict[str, Any]:
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
 
 
 class SignUpView(PublicAPIView):
@@ -37,7 +30,7 @@ class SignUpView(PublicAPIView):
     )
     def post(self, request: Request) -> Response:
         """Create an account, sign it in and mail a confirmation link."""
-        body = _validate_body(serializers.SignUpRequestSerializer(data=request.data))
+        body = validate_data(serializers.SignUpRequestSerializer, request.data)
         result = services.sign_up(
             name=body["name"],
             email=body["email"],
@@ -55,7 +48,7 @@ class SignInView(PublicAPIView):
     )
     def post(self, request: Request) -> Response:
         """Start a session. The access token lasts 15 minutes."""
-        body = _validate_body(serializers.SignInRequestSerializer(data=request.data))
+        body = validate_data(serializers.SignInRequestSerializer, request.data)
         result = services.sign_in(**body, client=_get_client(request))
         return Response(serializers.AuthResponseSerializer(result).data)
 
@@ -72,7 +65,7 @@ class RefreshView(PublicAPIView):
     )
     def post(self, request: Request) -> Response:
         """Extend the session to 90 days from now. Repeating the request succeeds."""
-        body = _validate_body(serializers.RefreshRequestSerializer(data=request.data))
+        body = validate_data(serializers.RefreshRequestSerializer, request.data)
         tokens = services.refresh_session(**body, client=_get_client(request))
         return Response(serializers.TokenPairSerializer(tokens).data)
 
@@ -93,7 +86,7 @@ class PasswordResetView(PublicAPIView):
     )
     def post(self, request: Request) -> Response:
         """Mail a password reset link. The response is the same for an unknown address."""
-        body = _validate_body(serializers.PasswordResetRequestSerializer(data=request.data))
+        body = validate_data(serializers.PasswordResetRequestSerializer, request.data)
         services.request_password_reset(**body, client=_get_client(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
@@ -112,7 +105,7 @@ class AccountView(APIView):
     def patch(self, request: Request) -> Response:
         """Change the given fields and keep the others."""
         user = get_request_user(request)
-        body = _validate_body(serializers.AccountUpdateSerializer(data=request.data, partial=True))
+        body = validate_data(serializers.AccountUpdateSerializer, request.data)
         services.update_account(user, **body)
         return Response(serializers.UserSerializer(user).data)
 

@@ -4,4 +4,4 @@ from django.utils.translation import gettext_lazy as _
 
 class SitesConfig(AppConfig):
     name = "watchpost.sites"
-    verbose_name = _("Sites")
+    verbose_name = _("Monitoring")

@@ -20,7 +20,9 @@ class CascadingDeleteAdmin(ModelAdmin):
     def get_deleted_objects(
         self, objs: Iterable[Model], request: HttpRequest
     ) -> tuple[list[str], dict[str, int], set[str], list[str]]:
-        return [*map(str, objs), str(self.deletion_notice)], {}, set(), []
+        names = [str(instance) for instance in objs]
+        counts = {str(self.opts.verbose_name_plural): len(names)}
+        return [*names, str(self.deletion_notice)], counts, set(), []
 
     def delete_model(self, request: HttpRequest, obj: Model) -> None:
         lock_and_delete(obj)

@@ -3,10 +3,11 @@ from typing import Any
 from django import forms
 from django.contrib import admin
 from django.contrib.auth.admin import GroupAdmin as BaseGroupAdmin
-from django.db.models import QuerySet
+from django.db.models import ManyToManyField, QuerySet
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
 from unfold.admin import ModelAdmin
+from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from watchpost.accounts import services
 from watchpost.accounts.admin.base import CascadingDeleteAdmin
@@ -14,6 +15,9 @@ from watchpost.accounts.models import User
 
 
 class UserChangeForm(forms.ModelForm[User]):
+    class Meta:
+        labels = {"is_superuser": _("All permissions")}
+
     def clean_is_staff(self) -> bool:
         is_staff: bool = self.cleaned_data["is_staff"]
         # Anyone can sign up with a colleague's address.
@@ -37,17 +41,19 @@ class UserAdmin(CascadingDeleteAdmin):
         (_("Dates"), {"fields": ("created_at", "email_confirmed_at", "terms_accepted_at")}),
     )
     readonly_fields = ("email", "created_at", "email_confirmed_at", "terms_accepted_at")
-    autocomplete_fields = ("groups",)
+    formfield_overrides = {ManyToManyField: {"widget": UnfoldAdminCheckboxSelectMultipleWidget}}
     deletion_notice = _("The account's messages, devices, preferences and videos")
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
 
     def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> tuple[str, ...]:
-        if request.user.is_superuser:
-            return self.readonly_fields
-        # Otherwise the permission to change users would grant every other permission.
-        return (*self.readonly_fields, "is_staff", "is_superuser", "groups")
+        if not request.user.is_superuser:
+            # Otherwise the permission to change users would grant every other permission.
+            return (*self.readonly_fields, "is_staff", "is_superuser", "groups")
+        if not Group.objects.exists():
+            return (*self.readonly_fields, "groups")
+        return self.readonly_fields
 
     def save_model(self, request: HttpRequest, obj: User, form: Any, change: bool) -> None:
         super().save_model(request, obj, form, change)

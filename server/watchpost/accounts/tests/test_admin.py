@@ -56,6 +56,11 @@ def test_sidebar_links_to_every_registered_model(admin_client):
             assertContains(response, f'href="{model["admin_url"]}"')
 
 
+@pytest.mark.parametrize("page", ["accounts/user/", "auth/group/", "auth/group/add/"])
+def test_page_renders(admin_client, page):
+    assert admin_client.get(f"/admin/{page}").status_code == 200
+
+
 def test_sidebar_omits_models_without_permission(user_manager_client):
     response = user_manager_client.get("/admin/")
 

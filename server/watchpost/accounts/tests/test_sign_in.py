@@ -1,5 +1,7 @@
 import pytest
+from django.contrib.auth.backends import ModelBackend
 
+from watchpost.accounts.services import reset_password
 from watchpost.accounts.tests.factories import UserFactory
 from watchpost.accounts.tests.requests import get_account, get_errors, post_sign_in
 
@@ -33,6 +35,19 @@ def test_unknown_address_gets_the_same_error_as_a_wrong_password(user):
     wrong_password_response = post_sign_in(user.email, "wrong-password")
 
     assert post_sign_in("unknown@example.com").json() == wrong_password_response.json()
+
+
+def test_sign_in_that_overlaps_a_password_reset_fails(user, monkeypatch):
+    authenticate = ModelBackend.authenticate
+
+    def authenticate_then_reset(*args, **kwargs):
+        authenticated_user = authenticate(*args, **kwargs)
+        reset_password(user=user, password="amber-compass-93", client_address="192.0.2.7")
+        return authenticated_user
+
+    monkeypatch.setattr(ModelBackend, "authenticate", authenticate_then_reset)
+
+    assert post_sign_in(user.email).status_code == 401
 
 
 def test_inactive_user_cannot_sign_in():

@@ -4,7 +4,7 @@ from django import forms
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
-from django.utils.translation import gettext
+from django.utils.translation import get_language, gettext
 from django.utils.translation import gettext_lazy as _
 from unfold.admin import ModelAdmin
 from unfold.decorators import display
@@ -40,10 +40,15 @@ class InvitationAdmin(ModelAdmin):
     def has_change_permission(self, request: HttpRequest, obj: Invitation | None = None) -> bool:
         return False
 
+    def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
+        return {"language": get_language(), **super().get_changeform_initial_data(request)}
+
     def save_model(self, request: HttpRequest, obj: Invitation, form: Any, change: bool) -> None:
         services.send_invitation(obj)
 
-    @display(description=_("status"), label={"expired": "danger", "unsent": "warning"})
+    @display(
+        description=_("status"), label={"expired": "danger", "unsent": "warning", "sent": "info"}
+    )
     def get_status(self, invitation: Invitation) -> tuple[str, str]:
         if invitation.is_expired:
             return "expired", gettext("Expired")

@@ -1,45 +1,57 @@
 from django.contrib import admin
-from django.db.models import QuerySet
+from django.db.models import Model, QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.urls import reverse
+from django.utils.html import format_html
 from django.utils.translation import gettext_lazy as _
 from unfold.admin import TabularInline
 from unfold.decorators import action
 
 from watchpost.accounts.admin.base import CascadingDeleteAdmin
+from watchpost.core.admin import ReadOnlyAdminMixin
 from watchpost.sites.models import EventSource, Invitation, Membership, Site
 
 
-class ReadOnlyInline(TabularInline):
-    """Lists a site's related rows, each with a link to its own page."""
+def _format_link(route_name: str, instance: Model, text: str) -> str:
+    url = reverse(route_name, args=[instance.pk])
+    return format_html('<a class="text-link" href="{}">{}</a>', url, text)
 
-    can_delete = False
-    show_change_link = True
+
+class ReadOnlyInline(ReadOnlyAdminMixin, TabularInline):
+    """Lists a site's related rows. The first column links to each row's own page."""
+
+    hide_title = True
     per_page = 20
-
-    def has_add_permission(self, request: HttpRequest, obj: Site | None) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Site | None = None) -> bool:
-        return False
 
 
 class MembershipInline(ReadOnlyInline):
     model = Membership
-    fields = ("user", "created_at")
-    ordering = ("user__email",)
+    fields = readonly_fields = ("get_link", "user", "created_at")
+    ordering = ("user__name", "id")
+
+    @admin.display(description=_("name"))
+    def get_link(self, membership: Membership) -> str:
+        return _format_link("admin:sites_membership_change", membership, membership.user.name)
 
 
 class InvitationInline(ReadOnlyInline):
     model = Invitation
-    fields = ("email", "sent_at", "expires_at")
+    fields = readonly_fields = ("get_link", "sent_at", "expires_at")
     ordering = ("email",)
+
+    @admin.display(description=_("e-mail address"))
+    def get_link(self, invitation: Invitation) -> str:
+        return _format_link("admin:sites_invitation_change", invitation, invitation.email)
 
 
 class EventSourceInline(ReadOnlyInline):
     model = EventSource
-    fields = ("name", "kind", "last_seen_at")
+    fields = readonly_fields = ("get_link", "kind", "last_seen_at")
+
+    @admin.display(description=_("name"))
+    def get_link(self, source: EventSource) -> str:
+        return _format_link("admin:sites_eventsource_change", source, source.name)
 
 
 class SiteAdmin(CascadingDeleteAdmin):
@@ -56,7 +68,9 @@ class SiteAdmin(CascadingDeleteAdmin):
         return sites.prefetch_related("memberships", "sources")
 
     def get_inlines(self, request: HttpRequest, obj: Site | None) -> list[type[TabularInline]]:
-        return [MembershipInline, InvitationInline, EventSourceInline] if obj else []
+        """Return only the inlines that have rows."""
+        inlines = (MembershipInline, InvitationInline, EventSourceInline)
+        return [inline for inline in inlines if inline.model.objects.filter(site=obj).exists()]
 
     def has_invite_permission(self, request: HttpRequest, object_id: str | None = None) -> bool:
         return request.user.has_perm("sites.add_invitation")

@@ -104,6 +104,12 @@ def test_invitation_list_reports_unsent_mail(admin_client):
     assertContains(admin_client.get(reverse("admin:sites_invitation_changelist")), "Not sent yet")
 
 
+def test_invitation_page_offers_deletion(admin_client):
+    url = reverse("admin:sites_invitation_change", args=[InvitationFactory().id])
+
+    assertContains(admin_client.get(url), "/delete/")
+
+
 def test_member_cannot_be_added_without_an_invitation(admin_client):
     assert admin_client.get(reverse("admin:sites_membership_add")).status_code == 403
 

@@ -4,12 +4,23 @@ form {
   margin-top: 8px;
 }
 
+.account {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  font-weight: 600;
+}
+
+.account .icon {
+  color: var(--primary);
+}
+
 .field {
   display: grid;
   gap: 6px;
 }
 
-.field > label {
+.field > label[for] {
   font-size: 0.8125rem;
   font-weight: 700;
 }
@@ -39,13 +50,6 @@ form {
   font: inherit;
   /* iOS zooms in on a focused field whose text is smaller than 16 px. */
   font-size: 1rem;
-}
-
-.control input:read-only {
-  padding-right: 14px;
-  background: none;
-  color: var(--text-muted);
-  text-overflow: ellipsis;
 }
 
 .control input[aria-invalid="true"] {

@@ -18,5 +18,5 @@
     </div>
   {% endif %}
   {% if field.errors %}<div role="alert">{{ field.errors }}</div>{% endif %}
-  {% if field.help_text %}<p class="helptext" id="{{ field.auto_id }}_helptext">{{ field.help_text }}</p>{% endif %}
+  {% if field.help_text %}<p class="helptext" id="{{ field.auto_id }}_helptext"{% if field.errors %} hidden{% endif %}>{{ field.help_text }}</p>{% endif %}
 </div>

@@ -1,20 +1,15 @@
 {% extends "./base.html" %}
-{% load i18n %}
 {# Context: title, description, form, submit_label and, optionally, note. #}
 
 {% block main %}
   <section class="card">
     <h1>{{ title }}</h1>
     <p>{{ description }}</p>
-    <form method="post" novalidate>
+    <form method="post">
       {% csrf_token %}
-      <div class="field">
-        <label for="email">{% translate "E-mail" %}</label>
-        <div class="control">
-          <input id="email" type="email" autocomplete="username" value="{{ form.user.email }}" readonly>
-          {% include "./icon.html" with name="email" %}
-        </div>
-      </div>
+      <p class="account">{% include "./icon.html" with name="email" %}{{ form.user.email }}</p>
+      {# Tells password managers which account the password belongs to. #}
+      <input type="text" autocomplete="username" value="{{ form.user.email }}" hidden>
       {% for field in form %}{% include "./field.html" %}{% endfor %}
       <button class="button">{{ submit_label }}</button>
     </form>
