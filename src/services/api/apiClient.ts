@@ -12,7 +12,7 @@ import type { SecureStore } from "@/services/device/SecureStore";
 
 import { convertAxiosError, createSessionEndedError } from "./ApiError";
 import { createApiSession, type ApiSession } from "./apiSession";
-import type { TokenPair } from "./schema";
+import type { Language, TokenPair } from "./schema";
 import { createTokenStorage, type TokenStorage } from "./tokenStorage";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -20,7 +20,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 export interface ApiClientOptions {
   baseUrl: string;
   secureStore: SecureStore;
-  getLanguage: () => string;
+  getLanguage: () => Language;
   /** Called once per session, when its refresh token is rejected or missing. */
   onSessionExpired: () => void;
 }
@@ -35,7 +35,7 @@ export interface ApiClient {
   publicHttp: AxiosInstance;
   baseUrl: string;
   tokenStorage: TokenStorage;
-  getLanguage(): string;
+  getLanguage(): Language;
   getAccessToken(): Promise<string>;
   /** Concurrent calls share one request. */
   refreshAccessToken(): Promise<string>;
