@@ -10,10 +10,6 @@ MAX_IMAGE_COUNT = 10
 MAX_IMAGE_SIZE_BYTES = 15 * 1024 * 1024
 
 
-class MalformedPayloadError(ValueError):
-    """A vendor payload cannot be decoded, or lacks a required field."""
-
-
 @dataclass(frozen=True)
 class Point:
     """A position from 0 to 1, measured from the top left of the upright image."""

@@ -44,7 +44,7 @@ class FrigateConnection(models.Model):
         EventSource, on_delete=models.CASCADE, related_name="frigate_connection"
     )
     mqtt_host = models.CharField(
-        _("host"),
+        _("MQTT host"),
         max_length=253,
         validators=[
             RegexValidator(
@@ -54,11 +54,11 @@ class FrigateConnection(models.Model):
         ],
     )
     mqtt_port = models.PositiveIntegerField(
-        _("port"), default=1883, validators=[MinValueValidator(1), MaxValueValidator(MAX_PORT)]
+        _("MQTT port"), default=1883, validators=[MinValueValidator(1), MaxValueValidator(MAX_PORT)]
     )
     mqtt_uses_tls = models.BooleanField(_("use TLS"), default=False)
-    mqtt_username = models.CharField(_("user name"), max_length=200, blank=True)
-    mqtt_password = models.CharField(_("password"), max_length=200, blank=True)
+    mqtt_username = models.CharField(_("MQTT user name"), max_length=200, blank=True)
+    mqtt_password = models.CharField(_("MQTT password"), max_length=200, blank=True)
     topic_prefix = models.CharField(
         _("topic prefix"),
         max_length=200,
@@ -76,12 +76,12 @@ class FrigateConnection(models.Model):
         help_text=_("For example https://frigate.example.com:8971. Snapshots are fetched from it."),
     )
     api_username = models.CharField(
-        _("user name"),
+        _("Frigate user name"),
         max_length=200,
         blank=True,
         help_text=_("Leave empty for port 5000, which has no login."),
     )
-    api_password = models.CharField(_("password"), max_length=200, blank=True)
+    api_password = models.CharField(_("Frigate password"), max_length=200, blank=True)
     api_verifies_certificate = models.BooleanField(
         _("verify the certificate"),
         default=True,

@@ -77,14 +77,15 @@ def append_event_images(*, event: Event, image_inputs: Sequence[ImageInput]) -> 
             publish_event_updated(event=event)
 
 
-def find_event(source: EventSource, external_id: str) -> Event | None:
-    return source.events.filter(external_id=external_id).first() if external_id else None
+def is_already_ingested(source: EventSource, event_input: EventInput) -> bool:
+    external_id = event_input.external_id
+    return bool(external_id) and source.events.filter(external_id=external_id).exists()
 
 
 def _find_previous_result(source: EventSource, event_input: EventInput) -> IngestResult | None:
-    event = find_event(source, event_input.external_id)
-    if event is None:
+    if not is_already_ingested(source, event_input):
         return None
+    event = source.events.get(external_id=event_input.external_id)
     return IngestResult(event=event, created=False, recipient_count=event.messages.count())
 
 

@@ -4,6 +4,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.text import Truncator
 
+from watchpost.ingest.validation import remove_unstorable_characters
 from watchpost.sites.models import EventSource
 
 MAX_REJECTION_REASON_LENGTH = 500
@@ -20,11 +21,10 @@ def record_heartbeat(source: EventSource) -> None:
 
 
 def record_rejection(source: EventSource, reason: str) -> None:
-    # The reason quotes the payload, and PostgreSQL cannot store NUL or a lone surrogate.
     truncated_reason = Truncator(reason).chars(MAX_REJECTION_REASON_LENGTH)
-    printable_reason = "".join(filter(str.isprintable, truncated_reason))
     EventSource.objects.filter(id=source.id).update(
-        last_rejected_at=timezone.now(), last_rejection_reason=printable_reason
+        last_rejected_at=timezone.now(),
+        last_rejection_reason=remove_unstorable_characters(truncated_reason),
     )
 
 

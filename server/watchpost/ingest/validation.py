@@ -1,25 +1,32 @@
 """Decoding, validators and error reporting that the adapters share."""
 
 import json
+import re
 from collections.abc import Iterator
 from typing import Any
 from urllib.parse import urlsplit
 
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext_lazy as _
+from rest_framework.exceptions import ParseError
 from rest_framework.settings import api_settings
 
-from watchpost.ingest.inputs import MalformedPayloadError
+UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
 
 
 def decode_json_object(payload: bytes) -> dict[str, Any]:
     try:
         data = json.loads(payload)
     except (ValueError, RecursionError) as error:
-        raise MalformedPayloadError(f"The payload is not valid JSON: {error}") from error
+        raise ParseError(f"The payload is not valid JSON: {error}") from error
     if not isinstance(data, dict):
-        raise MalformedPayloadError("The payload is not a JSON object.")
+        raise ParseError("The payload is not a JSON object.")
     return data
+
+
+def remove_unstorable_characters(text: str) -> str:
+    """Remove NUL and lone surrogates, which PostgreSQL rejects."""
+    return UNSTORABLE_CHARACTERS.sub("", text)
 
 
 def validate_http_url(url: str) -> None:

@@ -5,7 +5,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from watchpost.ingest.authentication import SourceTokenAuthentication
-from watchpost.ingest.inputs import MalformedPayloadError
 from watchpost.ingest.source_status import record_contact, record_rejection
 from watchpost.ingest.validation import format_errors
 from watchpost.sites.models import EventSource
@@ -25,8 +24,6 @@ class SourceView(APIView):
         self.source = request.auth
 
     def handle_exception(self, exc: Exception) -> Response:
-        if isinstance(exc, MalformedPayloadError):
-            exc = ParseError(str(exc))
         if isinstance(exc, ParseError | ValidationError):
             record_contact(self.source)
             record_rejection(self.source, format_errors(camelize(exc.detail)))

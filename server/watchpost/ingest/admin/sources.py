@@ -20,8 +20,13 @@ from watchpost.ingest.admin.setup_values import build_setup_values
 from watchpost.sites.models import EventSource, SourceKind
 from watchpost.sites.services import create_source, rotate_source_token
 
-STATUS_FIELDS = (
-    "get_status_description",
+STATUS_LABEL_VARIANTS = {
+    "new": "warning",
+    "unmonitored": "info",
+    "offline": "danger",
+    "online": "success",
+}
+ACTIVITY_FIELDS = (
     "last_seen_at",
     "last_heartbeat_at",
     "last_rejected_at",
@@ -36,8 +41,6 @@ class EventSourceAdmin(CascadingDeleteAdmin):
     actions = ("stop_offline_monitoring",)
     actions_detail = ("rotate_token",)
     radio_fields = {"kind": admin.VERTICAL}
-    add_fieldsets = ((None, {"fields": ("site", "name", "kind")}),)
-    fieldsets = (*add_fieldsets, (_("Activity"), {"fields": STATUS_FIELDS}))
     change_form_outer_before_template = "ingest/admin/source_setup.html"
     deletion_notice = _("The source's token, cameras and settings. Its messages remain.")
 
@@ -45,10 +48,18 @@ class EventSourceAdmin(CascadingDeleteAdmin):
         css = {"all": ("ingest/admin.css",)}
         js = ("ingest/admin.js",)
 
+    def get_fieldsets(self, request: HttpRequest, obj: EventSource | None = None) -> list[Any]:
+        if obj is None:
+            return [(None, {"fields": ("site", "name", "kind")})]
+        main_fieldset = (None, {"fields": ("name", "site", "kind", "get_status_description")})
+        if obj.last_seen_at is None and obj.last_rejected_at is None:
+            return [main_fieldset]
+        return [main_fieldset, (_("Activity"), {"fields": ACTIVITY_FIELDS})]
+
     def get_readonly_fields(
         self, request: HttpRequest, obj: EventSource | None = None
     ) -> tuple[str, ...]:
-        return ("site", "kind", *STATUS_FIELDS) if obj else ()
+        return ("site", "kind", "get_status_description", *ACTIVITY_FIELDS) if obj else ()
 
     def get_inlines(self, request: HttpRequest, obj: EventSource | None) -> list[type]:
         if obj is None:
@@ -74,7 +85,10 @@ class EventSourceAdmin(CascadingDeleteAdmin):
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> Any:
         source = context["original"]
-        if source is not None:
+        if source is None:
+            # Saving a new source always opens its page, because that shows the token.
+            context.update(show_save_and_add_another=False, show_save_and_continue=False)
+        else:
             # The session carries a new token across one redirect, so a reload issues no other.
             token = request.session.pop(_build_session_key(source), None)
             context["has_new_token"] = token is not None
@@ -112,7 +126,7 @@ class EventSourceAdmin(CascadingDeleteAdmin):
         source_status.stop_offline_monitoring(sources)
         self.message_user(request, _("Monitoring resumes with the next heartbeat."), "success")
 
-    @display(description=_("status"), label={"online": "success", "offline": "danger"})
+    @display(description=_("status"), label=STATUS_LABEL_VARIANTS)
     def get_status(self, source: EventSource) -> tuple[str, str]:
         if source.last_seen_at is None:
             return "new", gettext("No contact yet")

@@ -5,6 +5,8 @@ from collections.abc import Sequence
 from dataclasses import replace
 from enum import StrEnum
 
+from rest_framework.exceptions import ParseError
+
 from watchpost.core.database import release_connection
 from watchpost.ingest.frigate.adapter import (
     build_dwell_event,
@@ -21,9 +23,9 @@ from watchpost.ingest.frigate.payloads import (
     parse_object_change,
 )
 from watchpost.ingest.frigate.tracker import PersonTracker
-from watchpost.ingest.inputs import EventInput, ImageInput, MalformedPayloadError
+from watchpost.ingest.inputs import EventInput, ImageInput
 from watchpost.ingest.models import FrigateConnection
-from watchpost.ingest.services import find_event, ingest_event
+from watchpost.ingest.services import ingest_event, is_already_ingested
 from watchpost.ingest.source_status import record_heartbeat, record_rejection
 
 logger = logging.getLogger(__name__)
@@ -58,7 +60,7 @@ class FrigateHandler:
                 self._handle_object_change(parse_object_change(payload), now)
             elif classification := parse_classification(payload):
                 self._handle_classification(classification)
-        except MalformedPayloadError as error:
+        except ParseError as error:
             self._report_problem(f"A message on the topic {topic} was rejected. {error}")
 
     def handle_connection_failure(self, reason: str) -> None:
@@ -115,7 +117,7 @@ class FrigateHandler:
         new_inputs = [
             event_input
             for event_input in event_inputs
-            if find_event(self._source, event_input.external_id) is None
+            if not is_already_ingested(self._source, event_input)
         ]
         if not new_inputs:
             return

@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.exceptions import ParseError
 
 from watchpost.ingest.fields import FiniteFloatField
-from watchpost.ingest.inputs import MalformedPayloadError
 from watchpost.ingest.validation import decode_json_object, format_errors
 
 MAX_IDENTIFIER_LENGTH = 100
@@ -122,5 +122,5 @@ def parse_classification(payload: bytes) -> Classification | None:
 
 def _get_validated_data(serializer: serializers.Serializer[Any]) -> dict[str, Any]:
     if not serializer.is_valid():
-        raise MalformedPayloadError(format_errors(serializer.errors))
+        raise ParseError(format_errors(serializer.errors))
     return dict(serializer.validated_data)

@@ -10,7 +10,7 @@ from watchpost.ingest.validation import decode_json_object
 
 
 def parse_event(document: bytes, files: Sequence[bytes] = ()) -> EventInput:
-    """Raise MalformedPayloadError for invalid JSON, and ValidationError for an invalid field."""
+    """Raise ParseError for invalid JSON, and ValidationError for an invalid field."""
     data = decode_json_object(document)
     serializer = EventRequestSerializer(data=data)
     serializer.is_valid(raise_exception=True)

@@ -5,6 +5,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from xml.etree.ElementTree import Element
 
+from rest_framework.exceptions import ParseError
+
 from watchpost.events.models import EventType
 from watchpost.ingest.geometry import (
     MAX_POLYGON_POINT_COUNT,
@@ -20,9 +22,9 @@ from watchpost.ingest.inputs import (
     Detection,
     EventInput,
     ImageInput,
-    MalformedPayloadError,
     Point,
 )
+from watchpost.ingest.validation import remove_unstorable_characters
 
 EVENT_TYPES = {
     "fielddetection": EventType.ZONE_ENTER,
@@ -76,7 +78,7 @@ def parse_alert(content: bytes, images: Sequence[bytes] = ()) -> Alert:
 def _read_vendor_type(document: Element) -> str:
     vendor_type = _read_text(document, "eventtype")
     if not vendor_type:
-        raise MalformedPayloadError("The document has no eventType.")
+        raise ParseError("The document has no eventType.")
     if vendor_type.lower() == "duration":
         return _read_text(document, "relationevent") or vendor_type
     return vendor_type
@@ -128,9 +130,9 @@ def _read_polygon(region: Element) -> tuple[Point, ...]:
 
 
 def _read_text(element: Element, tag: str) -> str:
-    """Return the printable text of the first descendant named tag, or an empty string."""
+    """Return the trimmed text of the first descendant named tag, or an empty string."""
     text = " ".join(element.findtext(f".//{tag}", default="").split())
-    return "".join(filter(str.isprintable, text[:MAX_NAME_LENGTH]))
+    return remove_unstorable_characters(text[:MAX_NAME_LENGTH])
 
 
 def _read_numbers(element: Element, *tags: str) -> list[float] | None:

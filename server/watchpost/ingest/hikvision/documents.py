@@ -3,12 +3,12 @@
 import json
 import re
 from typing import Any
-from xml.etree.ElementTree import Element, ParseError
+from xml.etree.ElementTree import Element
+from xml.etree.ElementTree import ParseError as XMLParseError
 
 from defusedxml import DTDForbidden
 from defusedxml.ElementTree import fromstring
-
-from watchpost.ingest.inputs import MalformedPayloadError
+from rest_framework.exceptions import ParseError
 
 MAX_DOCUMENT_SIZE_BYTES = 1024 * 1024
 
@@ -20,7 +20,7 @@ UNESCAPED_AMPERSAND = re.compile(rb"&(?!(?:amp|lt|gt|quot|apos|#[0-9]+|#x[0-9a-f
 def parse_document(content: bytes) -> Element:
     """Return the document as an element tree with lowercase tags and no namespaces."""
     if len(content) > MAX_DOCUMENT_SIZE_BYTES:
-        raise MalformedPayloadError(
+        raise ParseError(
             f"The document has {len(content)} bytes; the limit is {MAX_DOCUMENT_SIZE_BYTES}."
         )
     try:
@@ -28,9 +28,9 @@ def parse_document(content: bytes) -> Element:
             return _convert_json("eventnotificationalert", json.loads(content))
         return _parse_xml(content)
     except DTDForbidden as error:
-        raise MalformedPayloadError("A DOCTYPE declaration is not allowed.") from error
-    except (ParseError, ValueError, LookupError, RecursionError) as error:
-        raise MalformedPayloadError(f"The document is not valid XML or JSON: {error}") from error
+        raise ParseError("A DOCTYPE declaration is not allowed.") from error
+    except (XMLParseError, ValueError, LookupError, RecursionError) as error:
+        raise ParseError(f"The document is not valid XML or JSON: {error}") from error
 
 
 def _parse_xml(content: bytes) -> Element:

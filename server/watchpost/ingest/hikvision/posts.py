@@ -1,12 +1,12 @@
 """Splits the body of a camera's HTTP post into alert documents and their images."""
 
 from dataclasses import dataclass
-from email import message_from_bytes
+
+from rest_framework.exceptions import ParseError
 
 from watchpost.ingest.hikvision.adapter import Alert, parse_alert
-from watchpost.ingest.inputs import MalformedPayloadError
+from watchpost.ingest.hikvision.multipart import read_parts
 
-MAX_DOCUMENT_COUNT = 100
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 
 
@@ -27,7 +27,7 @@ def _parse_notification(notification: Notification) -> Alert:
     """Report a malformed part as a rejection, so that the other parts still alert."""
     try:
         return parse_alert(notification.document, notification.images)
-    except MalformedPayloadError as error:
+    except ParseError as error:
         return Alert(rejection_reason=str(error))
 
 
@@ -35,7 +35,7 @@ def _split_multipart(content_type: str, body: bytes) -> list[Notification]:
     """Return the documents. An image belongs to the preceding document, or else to the first."""
     notifications: list[Notification] = []
     images: list[bytes] = []
-    for main_type, content in _read_parts(content_type, body):
+    for main_type, content in read_parts(content_type, body):
         if main_type == "image" or content.startswith(JPEG_SIGNATURE):
             images.append(content)
             continue
@@ -43,20 +43,6 @@ def _split_multipart(content_type: str, body: bytes) -> list[Notification]:
             images = []
         notifications.append(Notification(content, images))
 
-    if not 1 <= len(notifications) <= MAX_DOCUMENT_COUNT:
-        raise MalformedPayloadError(
-            f"The multipart body has {len(notifications)} documents; "
-            f"expected 1 to {MAX_DOCUMENT_COUNT}."
-        )
+    if not notifications:
+        raise ParseError("The multipart body has no XML or JSON part.")
     return notifications
-
-
-def _read_parts(content_type: str, body: bytes) -> list[tuple[str, bytes]]:
-    """Return the main MIME type and the content of each non-empty part."""
-    # Django's multipart parser decodes a part without a filename as text, which corrupts a JPEG.
-    message = message_from_bytes(f"Content-Type: {content_type}\r\n\r\n".encode() + body)
-    return [
-        (part.get_content_maintype(), content)
-        for part in message.walk()
-        if isinstance(content := part.get_payload(decode=True), bytes) and content.strip()
-    ]

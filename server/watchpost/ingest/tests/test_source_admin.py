@@ -105,6 +105,10 @@ def test_list_shows_the_status(admin_client, silent_minutes, expected_status):
     assert expected_status in admin_client.get(build_url("changelist")).text
 
 
+def test_list_marks_a_source_that_has_never_connected(admin_client, source):
+    assert "No contact yet" in admin_client.get(build_url("changelist")).text
+
+
 def test_offline_monitoring_can_be_stopped(admin_client):
     contact_time = timezone.now() - timedelta(hours=1)
     source = EventSourceFactory(last_seen_at=contact_time, last_heartbeat_at=contact_time)

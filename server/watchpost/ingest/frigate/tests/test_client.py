@@ -72,3 +72,13 @@ def test_protocol_failure_is_reported(frigate_client, fake_frigate):
 
     with pytest.raises(SnapshotError, match="DecodingError"):
         frigate_client.fetch_snapshot("a1")
+
+
+def test_timeout_pauses_further_requests(frigate_connection, fake_frigate):
+    fake_frigate.shutdown()
+
+    with closing(FrigateClient(frigate_connection, timeout_seconds=0.01)) as client:
+        with pytest.raises(SnapshotError, match="The request timed out"):
+            client.fetch_snapshot("a1")
+        with pytest.raises(SnapshotError, match="was not requested"):
+            client.fetch_snapshot("a2")

@@ -104,6 +104,22 @@ def test_image_part_without_a_filename_is_named_in_a_warning(source_client):
     assert "no filename" in warning
 
 
+def test_misnamed_file_part_is_named_in_a_warning(source_client):
+    response = post_multipart(source_client, event='{"type": "running"}', image=build_upload())
+
+    assert response.json()["warnings"] == [
+        "The part named 'image' was dropped: Expected the name images."
+    ]
+
+
+def test_event_part_in_a_legacy_encoding_is_named_in_a_warning(source_client):
+    event = '{"type": "running", "zoneName": "Süd"}'.encode("cp1252")
+
+    [warning] = post_multipart(source_client, event=[event]).json()["warnings"]
+
+    assert "Expected UTF-8" in warning
+
+
 def test_too_many_parts_get_an_error_that_names_the_limit(source_client, settings):
     settings.DATA_UPLOAD_MAX_NUMBER_FILES = 1
 

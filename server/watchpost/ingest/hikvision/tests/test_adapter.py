@@ -1,4 +1,5 @@
 import pytest
+from rest_framework.exceptions import ParseError
 
 from watchpost.ingest.hikvision.adapter import Alert, parse_alert
 from watchpost.ingest.hikvision.documents import MAX_DOCUMENT_SIZE_BYTES
@@ -14,7 +15,6 @@ from watchpost.ingest.inputs import (
     Detection,
     EventInput,
     ImageInput,
-    MalformedPayloadError,
     Point,
 )
 
@@ -102,6 +102,12 @@ def test_ampersand_is_read_with_or_without_escaping(channel_name):
     assert parse_single_event(build_document(channelName=channel_name)).camera.name == "R&D lab"
 
 
+def test_channel_name_loses_only_the_characters_that_cannot_be_stored():
+    document = rb'{"eventType": "running", "channelName": "a\u0000\ud800\u200cb"}'
+
+    assert parse_single_event(document).camera.name == "a\N{ZERO WIDTH NON-JOINER}b"
+
+
 @pytest.mark.parametrize("width", [0, "wide", "nan", None])
 def test_defective_target_rectangle_keeps_the_image(width):
     region = build_region(1, TargetRect=build_elements(X=0.1, Y=0.1, width=width, height=0.5))
@@ -113,12 +119,12 @@ def test_entity_expansion_is_refused():
     entities = "".join(f'<!ENTITY e{level + 1} "{f"&e{level};" * 10}">' for level in range(10))
     doctype = f'<!DOCTYPE alert [<!ENTITY e0 "text">{entities}]>'.encode()
 
-    with pytest.raises(MalformedPayloadError, match="DOCTYPE"):
+    with pytest.raises(ParseError, match="DOCTYPE"):
         parse_alert(doctype + build_document(channelName="&e10;"))
 
 
 def test_oversize_document_is_refused():
-    with pytest.raises(MalformedPayloadError, match="the limit is 1048576"):
+    with pytest.raises(ParseError, match="the limit is 1048576"):
         parse_alert(build_document(channelName="x" * MAX_DOCUMENT_SIZE_BYTES))
 
 
@@ -134,5 +140,5 @@ def test_oversize_document_is_refused():
     ],
 )
 def test_malformed_document_is_refused(document):
-    with pytest.raises(MalformedPayloadError):
+    with pytest.raises(ParseError):
         parse_alert(document)

@@ -39,3 +39,15 @@
     grid-template-columns: 14rem minmax(0, 48rem);
   }
 }
+
+/* django-unfold draws an inline's section headings like its field labels. */
+#frigate_connection-group .inline-related h2 {
+  color: var(--color-primary-600);
+  font-size: 0.75rem;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+
+.dark #frigate_connection-group .inline-related h2 {
+  color: var(--color-primary-400);
+}
