@@ -20,4 +20,4 @@ class SchemaGenerator(generators.SchemaGenerator):
         auto_schema.registry = self.registry
         for serializer in STANDALONE_SERIALIZERS:
             auto_schema.resolve_serializer(serializer, "response")
-        return super().get_schema(request, public)
+        return super().get_schema(request, public)  # type: ignore[no-untyped-call]  # untyped base

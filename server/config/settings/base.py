@@ -89,6 +89,7 @@ STATIC_ROOT: Path | None = BASE_DIR / "staticfiles"
 
 LANGUAGE_CODE = "en"
 LANGUAGES = [("en", "English"), ("hu", "Magyar"), ("de", "Deutsch")]
+FORMAT_MODULE_PATH = "config.formats"
 TIME_ZONE = _env.str("TIME_ZONE", default="UTC")
 
 AUTH_USER_MODEL = "accounts.User"

@@ -12,8 +12,7 @@ def build_databases(database_url: str) -> dict[str, dict[str, Any]]:
     """Return DATABASES with one connection pool per process."""
     env = environ.Env()
     database = env.db_url_config(database_url)
-    # The pool then replaces a connection that PostgreSQL closed instead of handing it out.
-    database["CONN_HEALTH_CHECKS"] = True
+    database["ENGINE"] = "watchpost.core.postgresql"
     database["OPTIONS"] = {
         "connect_timeout": DATABASE_TIMEOUT_SECONDS,
         "pool": {

@@ -24,10 +24,7 @@ class JSONParser(parsers.JSONParser):
 
 def parse_json(content: bytes) -> Any:
     """Parse strict JSON of bounded complexity into snake_case keys, or raise ParseError."""
-    # Parsed values take 20 times the memory of their text, so they are counted beforehand. One of
-    # these characters precedes each of them.
-    if sum(map(content.count, (b",", b"[", b"{"))) > MAX_JSON_VALUE_COUNT:
-        raise ParseError(f"JSON parse error - more than {MAX_JSON_VALUE_COUNT} values")
+    check_json_value_count(content)
     try:
         document = json.loads(content)
     except RecursionError as error:
@@ -36,6 +33,13 @@ def parse_json(content: bytes) -> Any:
         raise ParseError(f"JSON parse error - {error}") from error
     _check_depth(document, depth=1)
     return underscoreize(document, **camel_case_settings.JSON_UNDERSCOREIZE)
+
+
+def check_json_value_count(content: bytes) -> None:
+    """Raise ParseError for too many values, which take 20 times their text's size once parsed."""
+    # One of these characters precedes each value of an array or object.
+    if sum(map(content.count, (b",", b"[", b"{"))) > MAX_JSON_VALUE_COUNT:
+        raise ParseError(f"JSON parse error - more than {MAX_JSON_VALUE_COUNT} values")
 
 
 def _check_depth(value: object, *, depth: int) -> None:

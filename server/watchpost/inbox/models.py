@@ -10,6 +10,7 @@ from watchpost.events.models import Event, EventType, Severity
 from watchpost.sites.models import Camera, Membership
 
 MAX_NOTE_LENGTH = 500
+SORT_KEY = ("occurred_at", "id")
 
 
 class MessageQuerySet(models.QuerySet["Message"]):
@@ -53,25 +54,42 @@ class Message(models.Model):
         verbose_name = _("message")
         verbose_name_plural = _("messages")
         constraints = (models.UniqueConstraint(fields=("event", "user"), name="message_unique"),)
+        # The list's indexes end in its sort key. With the included columns, a combination of
+        # filters or a count never reads the table.
         indexes = (
-            models.Index(fields=("user", "id"), name="message_arrival"),
-            models.Index(fields=("user", "occurred_at", "id"), name="message_timeline"),
+            models.Index(name="message_arrival", fields=("user", "id")),
+            models.Index(name="message_timeline", fields=("user", *SORT_KEY)),
             models.Index(
-                fields=("user", "occurred_at", "id"),
-                include=("type", "severity", "camera", "is_unhandled"),
-                condition=Q(read_at=None),
                 name="message_unread",
+                fields=("user", *SORT_KEY),
+                include=("severity", "camera", "is_unhandled"),
+                condition=Q(read_at=None),
             ),
             models.Index(
-                fields=("user", "occurred_at", "id"),
-                condition=Q(is_unhandled=True),
                 name="message_unhandled",
+                fields=("user", *SORT_KEY),
+                condition=Q(is_unhandled=True),
             ),
             models.Index(
-                fields=("user", "type", "severity", "occurred_at", "id"),
-                name="message_type_severity",
+                name="message_camera",
+                fields=("camera", "user", *SORT_KEY),
+                include=("type", "severity", "read_at", "is_unhandled"),
             ),
-            models.Index(fields=("camera", "user", "occurred_at", "id"), name="message_camera"),
+            models.Index(
+                name="message_type",
+                fields=("user", "type", "severity", *SORT_KEY),
+                include=("camera",),
+            ),
+            models.Index(
+                name="message_type_unread",
+                fields=("user", "type", "severity", *SORT_KEY),
+                condition=Q(read_at=None),
+            ),
+            models.Index(
+                name="message_type_unhandled",
+                fields=("user", "type", "severity", *SORT_KEY),
+                condition=Q(is_unhandled=True),
+            ),
         )
 
     def __str__(self) -> str:

@@ -49,7 +49,7 @@ def _find_sort_keys(
 
     if types or severities:
         # With IN, PostgreSQL scans the whole timeline for rare values. One limited branch per
-        # pair reads at most row_count entries of the message_type_severity index.
+        # pair reads at most row_count entries of a message_type index.
         rows, *other_branches = (
             rows.filter(type=event_type, severity=severity)[:row_count]
             for event_type, severity in product(types or EventType, severities or Severity)

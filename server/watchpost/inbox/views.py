@@ -82,6 +82,7 @@ class MessageView(APIView):
 class ReadView(APIView):
     @extend_schema(operation_id="mark_message_read", request=None, responses={204: None})
     def post(self, request: Request, message_id: int) -> Response:
+        """Mark the message read. Idempotent."""
         services.set_read_state(message=_get_own_message(request, message_id), is_read=True)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
@@ -90,6 +91,7 @@ class ReadView(APIView):
 class UnreadView(APIView):
     @extend_schema(operation_id="mark_message_unread", request=None, responses={204: None})
     def post(self, request: Request, message_id: int) -> Response:
+        """Mark the message unread. Idempotent."""
         services.set_read_state(message=_get_own_message(request, message_id), is_read=False)
         return Response(status=status.HTTP_204_NO_CONTENT)
 

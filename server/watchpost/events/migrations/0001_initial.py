@@ -8,86 +8,226 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
-        ('sites', '0001_initial'),
+        ("sites", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
     operations = [
         migrations.CreateModel(
-            name='Event',
+            name="Event",
             fields=[
-                ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
-                ('source_name', models.CharField(blank=True, max_length=255, verbose_name='source name')),
-                ('camera_name', models.CharField(blank=True, max_length=255, verbose_name='camera name')),
-                ('external_id', models.CharField(blank=True, max_length=255, verbose_name='ID in the source')),
-                ('type', models.CharField(choices=[('person_detected', 'Person detected'), ('zone_enter', 'Restricted zone entry'), ('zone_exit', 'Monitored zone exit'), ('zone_dwell', 'Too long in zone'), ('unattended_object', 'Unattended object'), ('running', 'Running person'), ('person_down', 'Person on the ground'), ('hand_raised', 'Raised hand'), ('unusual_pose', 'Unusual pose'), ('no_helmet', 'Person without a helmet'), ('report_ready', 'Report ready'), ('analysis_done', 'Analysis finished')], max_length=32, verbose_name='type')),
-                ('severity', models.CharField(choices=[('info', 'Info'), ('warning', 'Warning'), ('critical', 'Critical')], max_length=16, verbose_name='severity')),
-                ('occurred_at', models.DateTimeField(default=django.utils.timezone.now, verbose_name='occurred')),
-                ('received_at', models.DateTimeField(default=django.utils.timezone.now, verbose_name='received')),
-                ('title', models.CharField(blank=True, max_length=255, verbose_name='title')),
-                ('body', models.TextField(blank=True, verbose_name='description')),
-                ('zone_name', models.CharField(blank=True, max_length=255, verbose_name='zone')),
-                ('dwell_seconds', models.PositiveIntegerField(null=True, verbose_name='seconds in the zone')),
-                ('report_kind', models.CharField(blank=True, choices=[('heatmap', 'Heatmap'), ('tracks', 'Movement tracks'), ('traffic', 'Traffic data')], max_length=16, verbose_name='report')),
-                ('analysis_job_id', models.CharField(blank=True, max_length=255, verbose_name='analysis job')),
-                ('web_url', models.URLField(blank=True, max_length=2048, verbose_name='web address')),
-                ('camera', models.ForeignKey(null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='events', to='sites.camera', verbose_name='camera')),
-                ('site', models.ForeignKey(db_index=False, null=True, on_delete=django.db.models.deletion.CASCADE, related_name='events', to='sites.site', verbose_name='site')),
-                ('source', models.ForeignKey(null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='events', to='sites.eventsource', verbose_name='event source')),
-                ('user', models.ForeignKey(null=True, on_delete=django.db.models.deletion.CASCADE, related_name='events', to=settings.AUTH_USER_MODEL, verbose_name='user')),
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "source_name",
+                    models.CharField(blank=True, max_length=255, verbose_name="source name"),
+                ),
+                (
+                    "camera_name",
+                    models.CharField(blank=True, max_length=255, verbose_name="camera name"),
+                ),
+                (
+                    "external_id",
+                    models.CharField(blank=True, max_length=255, verbose_name="ID in the source"),
+                ),
+                (
+                    "type",
+                    models.CharField(
+                        choices=[
+                            ("person_detected", "Person detected"),
+                            ("zone_enter", "Restricted zone entry"),
+                            ("zone_exit", "Monitored zone exit"),
+                            ("zone_dwell", "Too long in zone"),
+                            ("unattended_object", "Unattended object"),
+                            ("running", "Running person"),
+                            ("person_down", "Person on the ground"),
+                            ("hand_raised", "Raised hand"),
+                            ("unusual_pose", "Unusual pose"),
+                            ("no_helmet", "Person without a helmet"),
+                            ("report_ready", "Report ready"),
+                            ("analysis_done", "Analysis finished"),
+                        ],
+                        max_length=32,
+                        verbose_name="type",
+                    ),
+                ),
+                (
+                    "severity",
+                    models.CharField(
+                        choices=[
+                            ("info", "Info"),
+                            ("warning", "Warning"),
+                            ("critical", "Critical"),
+                        ],
+                        max_length=16,
+                        verbose_name="severity",
+                    ),
+                ),
+                (
+                    "occurred_at",
+                    models.DateTimeField(
+                        default=django.utils.timezone.now, verbose_name="occurred"
+                    ),
+                ),
+                (
+                    "received_at",
+                    models.DateTimeField(
+                        default=django.utils.timezone.now, verbose_name="received"
+                    ),
+                ),
+                ("title", models.CharField(blank=True, max_length=255, verbose_name="title")),
+                ("body", models.TextField(blank=True, verbose_name="description")),
+                ("zone_name", models.CharField(blank=True, max_length=255, verbose_name="zone")),
+                (
+                    "dwell_seconds",
+                    models.PositiveIntegerField(null=True, verbose_name="seconds in the zone"),
+                ),
+                (
+                    "report_kind",
+                    models.CharField(
+                        blank=True,
+                        choices=[
+                            ("heatmap", "Heatmap"),
+                            ("tracks", "Movement tracks"),
+                            ("traffic", "Traffic data"),
+                        ],
+                        max_length=16,
+                        verbose_name="report",
+                    ),
+                ),
+                (
+                    "analysis_job_id",
+                    models.CharField(blank=True, max_length=255, verbose_name="analysis job"),
+                ),
+                (
+                    "web_url",
+                    models.URLField(blank=True, max_length=2048, verbose_name="web address"),
+                ),
+                (
+                    "camera",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.SET_NULL,
+                        related_name="events",
+                        to="sites.camera",
+                        verbose_name="camera",
+                    ),
+                ),
+                (
+                    "site",
+                    models.ForeignKey(
+                        db_index=False,
+                        null=True,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="events",
+                        to="sites.site",
+                        verbose_name="site",
+                    ),
+                ),
+                (
+                    "source",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.SET_NULL,
+                        related_name="events",
+                        to="sites.eventsource",
+                        verbose_name="event source",
+                    ),
+                ),
+                (
+                    "user",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="events",
+                        to=settings.AUTH_USER_MODEL,
+                        verbose_name="user",
+                    ),
+                ),
             ],
             options={
-                'verbose_name': 'event',
-                'verbose_name_plural': 'events',
+                "verbose_name": "event",
+                "verbose_name_plural": "events",
             },
         ),
         migrations.CreateModel(
-            name='EventImage',
+            name="EventImage",
             fields=[
-                ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
-                ('index', models.PositiveSmallIntegerField(default=0)),
-                ('width', models.PositiveIntegerField()),
-                ('height', models.PositiveIntegerField()),
-                ('detections', models.JSONField(default=list)),
-                ('zone_polygon', models.JSONField(default=list)),
-                ('original', models.FileField(max_length=255, upload_to='')),
-                ('full', models.FileField(blank=True, max_length=255, upload_to='')),
-                ('preview', models.FileField(blank=True, max_length=255, upload_to='')),
-                ('thumbnail', models.FileField(blank=True, max_length=255, upload_to='')),
-                ('event', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, related_name='images', to='events.event')),
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("index", models.PositiveSmallIntegerField(default=0)),
+                ("width", models.PositiveIntegerField()),
+                ("height", models.PositiveIntegerField()),
+                ("detections", models.JSONField(default=list)),
+                ("zone_polygon", models.JSONField(default=list)),
+                ("original", models.FileField(max_length=255, upload_to="")),
+                ("full", models.FileField(blank=True, max_length=255, upload_to="")),
+                ("preview", models.FileField(blank=True, max_length=255, upload_to="")),
+                ("thumbnail", models.FileField(blank=True, max_length=255, upload_to="")),
+                (
+                    "event",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="images",
+                        to="events.event",
+                    ),
+                ),
             ],
             options={
-                'verbose_name': 'image',
-                'verbose_name_plural': 'images',
-                'ordering': ('index',),
+                "verbose_name": "image",
+                "verbose_name_plural": "images",
+                "ordering": ("index",),
             },
         ),
         migrations.AddIndex(
-            model_name='event',
-            index=models.Index(fields=['site', 'received_at'], name='event_site_received'),
+            model_name="event",
+            index=models.Index(fields=["site", "received_at"], name="event_site_received"),
         ),
         migrations.AddIndex(
-            model_name='event',
-            index=models.Index(fields=['received_at'], name='event_received'),
+            model_name="event",
+            index=models.Index(fields=["received_at"], name="event_received"),
         ),
         migrations.AddConstraint(
-            model_name='event',
-            constraint=models.CheckConstraint(condition=models.Q(('site__isnull', True), ('user__isnull', True), _connector='XOR'), name='event_has_one_owner'),
+            model_name="event",
+            constraint=models.CheckConstraint(
+                condition=models.Q(
+                    ("site__isnull", True), ("user__isnull", True), _connector="XOR"
+                ),
+                name="event_has_one_owner",
+            ),
         ),
         migrations.AddConstraint(
-            model_name='event',
-            constraint=models.UniqueConstraint(condition=models.Q(('external_id', ''), _negated=True), fields=('source', 'external_id'), name='event_external_id_unique'),
+            model_name="event",
+            constraint=models.UniqueConstraint(
+                condition=models.Q(("external_id", ""), _negated=True),
+                fields=("source", "external_id"),
+                name="event_external_id_unique",
+            ),
         ),
         migrations.AddConstraint(
-            model_name='event',
-            constraint=models.UniqueConstraint(condition=models.Q(('analysis_job_id', ''), _negated=True), fields=('user', 'analysis_job_id'), name='event_analysis_job_unique'),
+            model_name="event",
+            constraint=models.UniqueConstraint(
+                condition=models.Q(("analysis_job_id", ""), _negated=True),
+                fields=("user", "analysis_job_id"),
+                name="event_analysis_job_unique",
+            ),
         ),
         migrations.AddConstraint(
-            model_name='eventimage',
-            constraint=models.UniqueConstraint(fields=('event', 'index'), name='event_image_index_unique'),
+            model_name="eventimage",
+            constraint=models.UniqueConstraint(
+                fields=("event", "index"), name="event_image_index_unique"
+            ),
         ),
     ]

@@ -1,0 +1,1 @@
+"""Times in the administration pages have seconds and a time zone, to match camera footage."""

@@ -1,0 +1,1 @@
+DATETIME_FORMAT = "d.m.Y, H:i:s T"
