@@ -692,6 +692,7 @@ paths:
   /messages/{messageId}/read:
     post:
       operationId: markMessageRead
+      description: Mark the message read. Idempotent.
       parameters:
       - in: path
         name: messageId
@@ -773,6 +774,7 @@ paths:
   /messages/{messageId}/unread:
     post:
       operationId: markMessageUnread
+      description: Mark the message unread. Idempotent.
       parameters:
       - in: path
         name: messageId
@@ -1062,6 +1064,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/CreatedUpload'
           description: ''
+        '507':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1142,6 +1150,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/CompletedUpload'
           description: ''
+        '507':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1189,6 +1203,12 @@ paths:
                 type: string
               description: The part's quoted SHA-256.
           description: No response body
+        '507':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1382,12 +1402,11 @@ components:
       type: object
       properties:
         state:
-          $ref: '#/components/schemas/State'
+          $ref: '#/components/schemas/RemoteUploadState'
       required:
       - state
     CreatedUpload:
       type: object
-      description: Base of the responses that carry an upload token for context["session"].
       properties:
         uploadToken:
           type: string
@@ -2035,14 +2054,13 @@ components:
       - refreshToken
     RemoteUpload:
       type: object
-      description: Base of the responses that carry an upload token for context["session"].
       properties:
         uploadToken:
           type: string
           readOnly: true
           description: Bearer token for this upload's parts, valid for 7 days.
         state:
-          $ref: '#/components/schemas/State'
+          $ref: '#/components/schemas/RemoteUploadState'
         partSize:
           type: integer
         partsDone:
@@ -2055,6 +2073,11 @@ components:
       - partsDone
       - state
       - uploadToken
+    RemoteUploadState:
+      enum:
+      - uploading
+      - completed
+      type: string
     ReportKind:
       enum:
       - heatmap
@@ -2208,11 +2231,6 @@ components:
           $ref: '#/components/schemas/SnoozeDuration'
       required:
       - durationMinutes
-    State:
-      enum:
-      - uploading
-      - completed
-      type: string
     TestPushResult:
       type: object
       properties:
