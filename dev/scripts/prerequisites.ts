@@ -29,7 +29,7 @@ export function findServerExecutables(): string {
   const { stdout } = spawnSync("poetry", ["-C", "server", "env", "info", "--executable"], {
     encoding: "utf8",
   });
-  const directory = path.dirname(stdout.trim());
+  const directory = path.dirname(path.resolve("server", stdout.trim()));
   if (!which.sync("granian", { path: directory, nothrow: true })) {
     exitWithMessage("The server's packages are missing: run `poetry -C server install`.");
   }

@@ -43,7 +43,7 @@ export function BottomSheet({
   };
 
   return (
-    <Overlay position="bottom" {...overlayProps}>
+    <Overlay title={title} position="bottom" {...overlayProps}>
       <Animated.View style={[styles.sheet, insetStyle, slideStyle]}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>

@@ -30,7 +30,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
 
   return (
-    <Overlay position="center" {...overlayProps}>
+    <Overlay title={title} position="center" {...overlayProps}>
       <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.icon}>

@@ -13,6 +13,7 @@ export interface OverlayProps {
 }
 
 interface OverlayLayoutProps extends OverlayProps {
+  title: string;
   position: "center" | "bottom";
   children: ReactNode;
 }
@@ -22,6 +23,7 @@ export function Overlay({
   isVisible,
   onClose,
   onClosed,
+  title,
   position,
   children,
 }: OverlayLayoutProps): ReactElement {
@@ -40,6 +42,7 @@ export function Overlay({
 
   return (
     <Modal
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 
 import { ForgotPasswordScreen } from "@/features/auth/views/ForgotPasswordScreen";
 import { SignInScreen } from "@/features/auth/views/SignInScreen";
@@ -13,7 +13,7 @@ import { SnoozedCamerasScreen } from "@/features/settings/views/SnoozedCamerasSc
 import { UploadDetailScreen } from "@/features/uploads/views/UploadDetailScreen";
 import { themes, useTheme } from "@/theme";
 
-import { createLinkingOptions } from "./linking";
+import { linking } from "./linking";
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./types";
 
@@ -21,7 +21,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const theme = useTheme();
-  const [linking] = useState(createLinkingOptions);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
