@@ -40,6 +40,7 @@ export function Button({
 
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

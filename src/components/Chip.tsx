@@ -36,6 +36,7 @@ export function Chip({
   return (
     <Touchable
       role={isMenu ? "button" : "checkbox"}
+      aria-label={label}
       aria-checked={isMenu ? undefined : isSelected}
       hitSlop={HIT_SLOP}
       onPress={handlePress}

@@ -70,6 +70,7 @@ export function ListRow({
   }
   return (
     <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
