@@ -1,5 +1,6 @@
 import { type ChangeEvent, type ReactElement, useState } from "react";
 
+import type { ImportFailure } from "@/services/device/uploads/IncomingVideo";
 import type { BrowserUploadServices } from "@dev/fakes/uploads/browserUploadServices";
 
 import { SelectControl } from "./SelectControl";
@@ -16,11 +17,16 @@ interface Control {
 const BYTES_PER_SEC: Record<string, number> = { fast: 12 * MEGABYTE, slow: MEGABYTE, stopped: 0 };
 const DURATIONS_MS: Record<string, number> = { long: 72 * 60_000, overLimit: 25 * 3_600_000 };
 
+const PICKER_FAILURES: Record<string, ImportFailure> = {
+  denied: "permissionDenied",
+  unreadable: "unreadable",
+};
+
 const CONTROLS: Control[] = [
   {
     label: "Photo permission",
-    options: { granted: "Granted", denied: "Denied" },
-    apply: ({ videoPicker }, value) => (videoPicker.isPermissionGranted = value === "granted"),
+    options: { granted: "Granted", denied: "Denied", unreadable: "Granted, read fails" },
+    apply: ({ videoPicker }, value) => (videoPicker.forcedFailure = PICKER_FAILURES[value] ?? null),
   },
   {
     label: "Video duration",

@@ -17,8 +17,8 @@ export interface BlobPartTransfer extends PartTransferService {
   isFailing: boolean;
 }
 
-async function computeSha256(content: ArrayBuffer): Promise<string> {
-  const digest = new Uint8Array(await crypto.subtle.digest("SHA-256", content));
+async function computeSha256(content: Blob): Promise<string> {
+  const digest = new Uint8Array(await crypto.subtle.digest("SHA-256", await content.arrayBuffer()));
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, "0")).join("");
 }
 
@@ -59,10 +59,7 @@ export function createBlobPartTransfer(
     hasCapacity: (inFlightCount) => inFlightCount < MAX_PARTS_IN_FLIGHT,
     async sendPart(request) {
       const { localUri, offset, sizeBytes, url, uploadToken, signal } = request;
-      const body = await videoStorage
-        .readVideo(localUri)
-        .slice(offset, offset + sizeBytes)
-        .arrayBuffer();
+      const body = videoStorage.readVideo(localUri).slice(offset, offset + sizeBytes);
       request.onEnqueued();
       if (transfer.isFailing) {
         return { status: 500 };

@@ -1,10 +1,11 @@
-import type { VideoSelection } from "@/services/device/uploads/IncomingVideo";
+import type { ImportFailure, VideoSelection } from "@/services/device/uploads/IncomingVideo";
 import type { VideoPicker } from "@/services/device/uploads/VideoPicker";
 
 import type { FakeVideoStorage } from "./fakeVideoStorage";
 
 export interface BrowserVideoPicker extends VideoPicker {
-  isPermissionGranted: boolean;
+  /** While set, a pick fails with it instead of opening the file dialog. */
+  forcedFailure: ImportFailure | null;
   /** Replaces the measured duration, to try the limit without a day-long file. */
   durationOverrideMs: number | null;
   createSelection(files: File[]): Promise<VideoSelection>;
@@ -37,7 +38,7 @@ async function measureDurationMs(file: File): Promise<number | null> {
 
 export function createBrowserVideoPicker(videoStorage: FakeVideoStorage<Blob>): BrowserVideoPicker {
   const picker: BrowserVideoPicker = {
-    isPermissionGranted: true,
+    forcedFailure: null,
     durationOverrideMs: null,
     async createSelection(files) {
       const videos = files.map(async (file) => ({
@@ -50,8 +51,8 @@ export function createBrowserVideoPicker(videoStorage: FakeVideoStorage<Blob>): 
       return { videos: await Promise.all(videos), failure: null };
     },
     async pickVideos() {
-      if (!picker.isPermissionGranted) {
-        return { videos: [], failure: "permissionDenied" };
+      if (picker.forcedFailure !== null) {
+        return { videos: [], failure: picker.forcedFailure };
       }
       return picker.createSelection(await openFileDialog());
     },

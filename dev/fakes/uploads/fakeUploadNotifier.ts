@@ -2,10 +2,12 @@ import type { UploadNotification, UploadNotifier } from "@/services/device/uploa
 
 export interface FakeUploadNotifier extends UploadNotifier {
   getDisplayedNotifications(): UploadNotification[];
+  emitTap(): void;
 }
 
 export function createFakeUploadNotifier(): FakeUploadNotifier {
   const entries = new Map<string, { notification: UploadNotification; dueAtMs: number }>();
+  const tapListeners = new Set<() => void>();
 
   async function scheduleNotification(
     notification: UploadNotification,
@@ -18,6 +20,11 @@ export function createFakeUploadNotifier(): FakeUploadNotifier {
     scheduleNotification,
     showNotification: (notification) => scheduleNotification(notification, 0),
     removeNotification: async (id) => void entries.delete(id),
+    onTap(listener) {
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
+    },
+    emitTap: () => tapListeners.forEach((listener) => listener()),
     getDisplayedNotifications: () =>
       [...entries.values()]
         .filter(({ dueAtMs }) => dueAtMs <= Date.now())

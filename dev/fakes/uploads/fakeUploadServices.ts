@@ -21,7 +21,7 @@ export interface FakeUploadServices extends UploadServices {
   notifier: FakeUploadNotifier;
 }
 
-function createDismissedVideoPicker(): VideoPicker {
+export function createDismissedVideoPicker(): VideoPicker {
   const getEmptySelection = async (): Promise<VideoSelection> => ({ videos: [], failure: null });
   return { pickVideos: getEmptySelection, getPendingSelection: getEmptySelection };
 }

@@ -45,7 +45,7 @@ export function createFakeVideoStorage<Content>(): FakeVideoStorage<Content> {
     deleteVideo: (localUri) => void files.delete(localUri),
     deleteUnreferencedFiles(referencedLocalUris) {
       [...files.keys()]
-        .filter((uri) => !referencedLocalUris.includes(uri))
+        .filter((uri) => uri.startsWith("uploads/") && !referencedLocalUris.includes(uri))
         .forEach((uri) => files.delete(uri));
     },
   };

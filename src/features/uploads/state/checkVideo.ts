@@ -5,7 +5,16 @@ import type { VideoMetadata } from "./Upload";
 export const MAX_SIZE_BYTES = 5_368_709_120;
 export const MAX_DURATION_SEC = 86_400;
 
-const GENERIC_MIME_TYPE = "application/octet-stream";
+/** Types that leave open whether a file is a video, so that its extension decides. */
+const GENERIC_MIME_TYPES = [
+  "",
+  "*/*",
+  "video/*",
+  "application/octet-stream",
+  "application/mp4",
+  "application/vnd.ms-asf",
+  "application/x-matroska",
+];
 
 const MIME_TYPES_BY_EXTENSION = new Map([
   ["3gp", "video/3gpp"],
@@ -28,12 +37,14 @@ const MIME_TYPES_BY_EXTENSION = new Map([
 export type RejectionReason = "notVideo" | "empty" | "tooLarge" | "tooLong";
 
 function resolveMimeType({ mimeType, fileName }: IncomingVideo): string {
-  const reportedType = mimeType?.toLowerCase() || GENERIC_MIME_TYPE;
-  if (reportedType !== GENERIC_MIME_TYPE && !reportedType.endsWith("/*")) {
+  const reportedType = mimeType?.toLowerCase() ?? "";
+  if (!GENERIC_MIME_TYPES.includes(reportedType)) {
     return reportedType;
   }
   const extension = fileName.slice(fileName.lastIndexOf(".") + 1).toLowerCase();
-  return MIME_TYPES_BY_EXTENSION.get(extension) ?? reportedType;
+  // The server accepts no wildcard.
+  const fallbackType = reportedType === "video/*" ? "video/x-unknown" : reportedType;
+  return MIME_TYPES_BY_EXTENSION.get(extension) ?? fallbackType;
 }
 
 export function getVideoMetadata(video: IncomingVideo): VideoMetadata {

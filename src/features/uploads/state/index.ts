@@ -8,7 +8,12 @@ export { resumeUploadsInBackground } from "./background/resumeUploadsInBackgroun
 export { selectUnfinishedUploadCount } from "./selectors";
 export { startUploads } from "./startUploads";
 export { cancelUnfinishedUploads } from "./uploadThunks";
-export { incomingShareShown, selectHasIncomingShare } from "./videoImportSlice";
+export {
+  selectIsUploadsTabRequested,
+  uploadsTabOpened,
+  uploadsTabOpened as incomingShareShown,
+  selectIsUploadsTabRequested as selectHasIncomingShare,
+} from "./videoImportSlice";
 
 const persistedUploads: PersistedSlice<UploadsState, UploadsState> = {
   version: 1,

@@ -82,3 +82,8 @@ export const selectUploadCounts = createSelector(
     };
   },
 );
+
+export function selectCanCancelUpload(state: RootState, uploadId: string): boolean {
+  const upload = selectUploadById(state, uploadId);
+  return upload !== undefined && !isFinished(upload);
+}

@@ -11,7 +11,7 @@ import { startUploadNotifications } from "./background/startUploadNotifications"
 import { startScheduler } from "./scheduler/startScheduler";
 import { selectPendingAborts, selectQueue, selectUnfinishedUploads } from "./selectors";
 import { reconcileUploads, sendPendingAborts } from "./uploadThunks";
-import { shareReceived } from "./videoImportSlice";
+import { uploadsTabRequested } from "./videoImportSlice";
 import { importPendingSelection, importSelection } from "./videoImportThunks";
 
 const isSyncOpportunity = isAnyOf(sessionStarted, appActivityChanged, networkTypeChanged);
@@ -84,7 +84,7 @@ function startVideoImport({
     effect: () => dispatch(importPendingSelection()),
   });
   return services.uploads.shareReceiver.onShare((selection) => {
-    dispatch(shareReceived());
+    dispatch(uploadsTabRequested());
     if (selectCurrentUser(getState()) === null) {
       services.toast.showInfo(i18n.t("uploads:signInToUpload"));
     }
@@ -93,7 +93,7 @@ function startVideoImport({
 }
 
 export function startUploads(context: FeatureContext): Unsubscribe {
-  // The clean-up deletes every incoming copy, so it must precede the import.
+  // The clean-up empties the cache into which videos are copied, so it must precede the import.
   startFileCleanup(context);
   startServerSync(context);
   startResumeTaskRegistration(context);

@@ -11,12 +11,17 @@ export type ImportError =
 
 interface VideoImportState {
   isPicking: boolean;
-  hasIncomingShare: boolean;
+  /** Set by a share or a notification tap, until navigation has opened the tab. */
+  isUploadsTabRequested: boolean;
   /** Oldest first; the Uploads screen shows them one at a time. */
   errors: ImportError[];
 }
 
-const initialState: VideoImportState = { isPicking: false, hasIncomingShare: false, errors: [] };
+const initialState: VideoImportState = {
+  isPicking: false,
+  isUploadsTabRequested: false,
+  errors: [],
+};
 
 export const videoImportSlice = createSlice({
   name: "videoImport",
@@ -25,11 +30,11 @@ export const videoImportSlice = createSlice({
     pickingChanged(state, { payload }: PayloadAction<boolean>) {
       state.isPicking = payload;
     },
-    shareReceived(state) {
-      state.hasIncomingShare = true;
+    uploadsTabRequested(state) {
+      state.isUploadsTabRequested = true;
     },
-    incomingShareShown(state) {
-      state.hasIncomingShare = false;
+    uploadsTabOpened(state) {
+      state.isUploadsTabRequested = false;
     },
     importFailed(state, { payload }: PayloadAction<ImportError>) {
       state.errors.push(payload);
@@ -45,17 +50,17 @@ export const videoImportSlice = createSlice({
   },
   selectors: {
     selectIsPicking: (state) => state.isPicking,
-    selectHasIncomingShare: (state) => state.hasIncomingShare,
+    selectIsUploadsTabRequested: (state) => state.isUploadsTabRequested,
     selectImportError: (state): ImportError | null => state.errors[0] ?? null,
   },
 });
 
 export const {
   pickingChanged,
-  shareReceived,
-  incomingShareShown,
+  uploadsTabRequested,
+  uploadsTabOpened,
   importFailed,
   importErrorDismissed,
 } = videoImportSlice.actions;
-export const { selectIsPicking, selectHasIncomingShare, selectImportError } =
+export const { selectIsPicking, selectIsUploadsTabRequested, selectImportError } =
   videoImportSlice.selectors;

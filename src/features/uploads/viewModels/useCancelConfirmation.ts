@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-import { selectUnfinishedUploads, selectUploadById } from "../state/selectors";
+import { selectCanCancelUpload, selectUploadById } from "../state/selectors";
 import { uploadTransitioned } from "../state/uploadsSlice";
 
 export interface CancelConfirmation {
@@ -18,9 +18,7 @@ export function useCancelConfirmation(): CancelConfirmation {
   // uploadId outlives isOpen, so the dialog keeps its text while it fades out.
   const [{ uploadId, isOpen }, setRequest] = useState({ uploadId: "", isOpen: false });
   const fileName = useAppSelector((state) => selectUploadById(state, uploadId)?.fileName ?? "");
-  const canCancel = useAppSelector((state) =>
-    selectUnfinishedUploads(state).some(({ id }) => id === uploadId),
-  );
+  const canCancel = useAppSelector((state) => selectCanCancelUpload(state, uploadId));
   const open = useCallback((id: string) => setRequest({ uploadId: id, isOpen: true }), []);
 
   return {

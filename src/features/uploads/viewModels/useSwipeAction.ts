@@ -4,7 +4,7 @@ import type { IconName } from "@/components/Icon";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-import { selectUnfinishedUploads } from "../state/selectors";
+import { selectCanCancelUpload } from "../state/selectors";
 import { uploadDeleted } from "../state/uploadsSlice";
 
 interface SwipeAction {
@@ -21,9 +21,7 @@ export function useSwipeAction(
   const { t } = useTranslation("uploads");
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const canCancel = useAppSelector((state) =>
-    selectUnfinishedUploads(state).some(({ id }) => id === uploadId),
-  );
+  const canCancel = useAppSelector((state) => selectCanCancelUpload(state, uploadId));
 
   return {
     icon: canCancel ? "close" : "trash-can-outline",

@@ -30,7 +30,7 @@ export function useUploadDetailViewModel(uploadId: string): UploadDetailViewMode
   const { t } = useTranslation(["uploads", "common"]);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { api, links, uploads } = useServices();
+  const { api, links, toast, uploads } = useServices();
   const { formatByteSize, formatDateTime, formatDuration } = useFormatters();
   const showErrorToast = useErrorToast();
   const now = useNow();
@@ -50,7 +50,12 @@ export function useUploadDetailViewModel(uploadId: string): UploadDetailViewMode
   async function openWebsite(): Promise<void> {
     setIsOpeningWebsite(true);
     try {
-      await links.openWebPage((await api.config.getConfig()).websiteUrl);
+      const { websiteUrl } = await api.config.getConfig();
+      if (websiteUrl === null) {
+        toast.showInfo(t("websiteMissing"));
+      } else {
+        await links.openWebPage(websiteUrl);
+      }
     } catch (error) {
       showErrorToast(error, t("common:openFailed"));
     } finally {

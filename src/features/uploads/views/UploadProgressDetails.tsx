@@ -9,6 +9,7 @@ import { Text } from "@/components/Text";
 import { ValueRow } from "@/components/ValueRow";
 import { useStyles } from "@/theme";
 
+import { isFinished } from "../state/Upload";
 import { createStyles } from "../styles/uploadProgressDetails.styles";
 import type { UploadHint } from "../viewModels/uploadDetailRules";
 import type { UploadDetailViewModel } from "../viewModels/useUploadDetailViewModel";
@@ -29,6 +30,7 @@ export function UploadProgressDetails({ detail }: { detail: UploadDetailViewMode
   const styles = useStyles(createStyles);
   const { status, badge, hint } = detail;
   const { error } = detail.upload;
+  const hasStopped = status === "failed" || isFinished(detail.upload);
 
   return (
     <>
@@ -51,16 +53,20 @@ export function UploadProgressDetails({ detail }: { detail: UploadDetailViewMode
       </Card>
       <ListCard>
         <ValueRow icon="cloud-upload-outline" label={t("detail.sent")} value={detail.sentText} />
-        <ValueRow
-          icon="speedometer"
-          label={t("detail.speed")}
-          value={detail.speedText ?? UNKNOWN_VALUE}
-        />
-        <ValueRow
-          icon="timer-sand"
-          label={t("detail.timeLeft")}
-          value={detail.remainingTimeText ?? UNKNOWN_VALUE}
-        />
+        {!hasStopped && (
+          <ValueRow
+            icon="speedometer"
+            label={t("detail.speed")}
+            value={detail.speedText ?? UNKNOWN_VALUE}
+          />
+        )}
+        {!hasStopped && (
+          <ValueRow
+            icon="timer-sand"
+            label={t("detail.timeLeft")}
+            value={detail.remainingTimeText ?? UNKNOWN_VALUE}
+          />
+        )}
       </ListCard>
       {hint !== null && (
         <Banner

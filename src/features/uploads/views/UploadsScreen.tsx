@@ -10,8 +10,8 @@ import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/TabHeader";
 import { useStyles } from "@/theme";
 
-import { SWIPE_ACTION_WIDTH } from "../styles/uploadSwipeAction.styles";
 import { createStyles } from "../styles/uploadsScreen.styles";
+import { SWIPE_ACTION_WIDTH } from "../styles/uploadSwipeAction.styles";
 import { useUploadsViewModel } from "../viewModels/useUploadsViewModel";
 import { CancelUploadDialog } from "./CancelUploadDialog";
 import { ImportErrorDialog } from "./ImportErrorDialog";
@@ -58,7 +58,7 @@ export function UploadsScreen(): ReactElement {
                   {offlineBanner}
                   {isPicking && <PreparingCard />}
                 </>
-              ) : null
+              ) : undefined
             }
             renderItem={({ item: uploadId }) => (
               <UploadRow

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from "@/services/Unsubscribe";
+
 export interface UploadNotification {
   /** A notification replaces the displayed or scheduled one with the same id. */
   id: string;
@@ -14,4 +16,6 @@ export interface UploadNotifier {
   scheduleNotification(notification: UploadNotification, delaySec: number): Promise<void>;
   /** Removes the notification, whether it is scheduled or displayed. */
   removeNotification(id: string): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  onTap(listener: () => void): Unsubscribe;
 }

@@ -6,6 +6,6 @@ export interface VideoStorage {
   hasVideo(localUri: string): boolean;
   /** Deletes the video and its part files, if they exist. */
   deleteVideo(localUri: string): void;
-  /** Deletes every incoming copy and every stored video other than `referencedLocalUris`. */
+  /** Deletes the copies left in the cache and every stored video other than `referencedLocalUris`. */
   deleteUnreferencedFiles(referencedLocalUris: string[]): void;
 }

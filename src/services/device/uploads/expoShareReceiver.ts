@@ -21,7 +21,8 @@ interface SharePlatform {
   watchForShares(requestShare: (url: string) => void): { remove(): void };
   /** Returns the library's copy of a shared file, or null when it made none. */
   findCopy(path: string): File | null;
-  deleteLeftovers?(sharedFiles: ShareIntentFile[]): void;
+  /** Deletes what the library has written, other than the copies at `deliveredUris`. */
+  deleteLeftovers(deliveredUris: string[]): void;
 }
 
 /**
@@ -49,11 +50,11 @@ function createShareReceiver(platform: SharePlatform): ShareReceiver {
           nativeError = value;
         }),
         ShareIntentModule?.addListener("onChange", ({ value }) => {
-          const sharedFiles = parseShareIntent(value, {}).files ?? [];
-          listener(toSelection(sharedFiles, nativeError));
+          const selection = toSelection(parseShareIntent(value, {}).files ?? [], nativeError);
+          listener(selection);
           nativeError = "";
           void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-          platform.deleteLeftovers?.(sharedFiles);
+          platform.deleteLeftovers(selection.videos.map(({ uri }) => uri));
         }),
         platform.watchForShares((url) => ShareIntentModule?.getShareIntent(url)),
       ];
@@ -79,15 +80,15 @@ export function createIosShareReceiver(): ShareReceiver {
     },
     findCopy: (path) => new File(path),
     // Thumbnails, and the copies of shares that never reached the app. Dot files belong to iOS.
-    deleteLeftovers(sharedFiles) {
-      const sharedNames = sharedFiles.map(({ path }) => new File(path).name);
+    deleteLeftovers(deliveredUris) {
+      const deliveredNames = deliveredUris.map((uri) => new File(uri).name);
       Object.values(Paths.appleSharedContainers)
         .flatMap((container) => container.list())
         .filter(
           (entry) =>
             entry instanceof File &&
             !entry.name.startsWith(".") &&
-            !sharedNames.includes(entry.name),
+            !deliveredNames.includes(entry.name),
         )
         .forEach((file) => file.delete());
     },
@@ -95,6 +96,7 @@ export function createIosShareReceiver(): ShareReceiver {
 }
 
 export function createAndroidShareReceiver(): ShareReceiver {
+  const shareCache = new Directory(Paths.cache, SHARE_CACHE_NAME);
   return createShareReceiver({
     // A share that creates the activity waits for a request; a running activity emits it at once.
     watchForShares(requestShare) {
@@ -109,7 +111,13 @@ export function createAndroidShareReceiver(): ShareReceiver {
       const segments = path.slice(FILE_SCHEME.length).split("/");
       const file = new File(FILE_SCHEME + segments.map(encodeURIComponent).join("/"));
       // A sender's own file: URI is passed through, and that file must not be moved or uploaded.
-      return file.uri.startsWith(new Directory(Paths.cache, SHARE_CACHE_NAME).uri) ? file : null;
+      return file.uri.startsWith(shareCache.uri) ? file : null;
+    },
+    // Each copy has a directory of its own, in which a failed copy leaves a partial file.
+    deleteLeftovers(deliveredUris) {
+      (shareCache.exists ? shareCache.list() : [])
+        .filter((entry) => !deliveredUris.some((uri) => uri.startsWith(entry.uri)))
+        .forEach((entry) => entry.delete());
     },
   });
 }

@@ -5,6 +5,8 @@ import { createSerialQueue } from "./createSerialQueue";
 import type { UploadNotification, UploadNotifier } from "./UploadNotifier";
 
 const CHANNEL_ID = "uploads";
+/** Distinguishes these notifications from pushes. */
+const IDENTIFIER_PREFIX = "upload-";
 
 async function postNotification(
   { id, title, body, channelName }: UploadNotification,
@@ -20,7 +22,7 @@ async function postNotification(
     });
   }
   await Notifications.scheduleNotificationAsync({
-    identifier: id,
+    identifier: IDENTIFIER_PREFIX + id,
     content: { title, body },
     trigger,
   });
@@ -43,8 +45,19 @@ export function createExpoUploadNotifier(): UploadNotifier {
       ),
     removeNotification: (id) =>
       enqueue(async () => {
-        await Notifications.cancelScheduledNotificationAsync(id);
-        await Notifications.dismissNotificationAsync(id);
+        await Notifications.cancelScheduledNotificationAsync(IDENTIFIER_PREFIX + id);
+        await Notifications.dismissNotificationAsync(IDENTIFIER_PREFIX + id);
       }),
+    onTap(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        if (response?.notification.request.identifier.startsWith(IDENTIFIER_PREFIX)) {
+          Notifications.clearLastNotificationResponse();
+          listener();
+        }
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      handleResponse(Notifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
   };
 }

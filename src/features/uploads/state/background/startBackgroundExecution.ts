@@ -26,15 +26,15 @@ export function startBackgroundExecution({
   async function runUntilQueueIsIdle(): Promise<void> {
     let wasAppActive = false;
     let deadlineMs = Date.now() + MAX_NETWORK_WAIT_MS;
-    while (!controller.signal.aborted && Date.now() < deadlineMs) {
+    while (!controller.signal.aborted) {
       const state = getState();
       const progress = selectCurrentUploadProgress(state);
-      if (progress === null) {
-        return;
-      }
       const isAppActive = selectIsAppActive(state);
       if (isAppActive || selectNetworkCondition(state) === "usable") {
         deadlineMs = Date.now() + MAX_NETWORK_WAIT_MS;
+      }
+      if (progress === null || Date.now() >= deadlineMs) {
+        return;
       }
       // The system can revoke the grant without an event, so each return to the app renews it.
       const applyNotification =

@@ -4,6 +4,7 @@ import type { FeatureContext, RootState } from "@/store/types";
 
 import { selectUploadById } from "../selectors";
 import { uploadTransitioned } from "../uploadsSlice";
+import { uploadsTabRequested } from "../videoImportSlice";
 import { selectIsJavaScriptRequired } from "./backgroundSelectors";
 import {
   buildFailureNotification,
@@ -79,5 +80,12 @@ function reportInterruptions({ startListening, services }: FeatureContext): Unsu
 /** Tells the user when an upload completes, fails in the background or is stopped by the system. */
 export function startUploadNotifications(context: FeatureContext): Unsubscribe {
   reportOutcomes(context);
-  return reportInterruptions(context);
+  const stopReporting = reportInterruptions(context);
+  const unsubscribe = context.services.uploads.notifier.onTap(() =>
+    context.dispatch(uploadsTabRequested()),
+  );
+  return () => {
+    stopReporting();
+    unsubscribe();
+  };
 }

@@ -6,7 +6,7 @@ import type { UploadNotification } from "@/services/device/uploads/UploadNotifie
 import type { Upload, UploadError } from "../Upload";
 import type { UploadProgress } from "../uploadProgress";
 
-export const INTERRUPTION_NOTIFICATION_ID = "upload-interrupted";
+export const INTERRUPTION_NOTIFICATION_ID = "interrupted";
 
 const t = i18n.getFixedT(null, "uploads");
 
@@ -27,7 +27,7 @@ export function buildProgressNotification({
 
 export function buildFailureNotification(upload: Upload, error: UploadError): UploadNotification {
   return {
-    id: `upload-failed-${upload.id}`,
+    id: `failed-${upload.id}`,
     title: t("notification.failedTitle"),
     body: `${upload.fileName} · ${t(`error.${error}.title`)}`,
     channelName: t("title"),
