@@ -21,3 +21,5 @@ PUSH_BACKENDS: dict[str, str | None] = {
     "android": "watchpost.push.backends.fcm.FcmBackend" if FCM_SERVICE_ACCOUNT_FILE else None,
 }
 PUSH_TIMEOUT_SECONDS: float = 10
+# How long a delivery task waits for the gateways before its worker takes the next task.
+PUSH_RESULT_WAIT_SECONDS: float = 1

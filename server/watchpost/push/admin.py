@@ -1,11 +1,12 @@
 from django.contrib import admin
-from django.db.models import Model, QuerySet
+from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
 from unfold.admin import ModelAdmin
 from unfold.decorators import display
 
 from watchpost.accounts.models import User
+from watchpost.core.admin import ReadOnlyAdminMixin
 from watchpost.push.models import DeliveryStatus, Device, PushDelivery
 
 STATUS_COLORS = {
@@ -15,19 +16,8 @@ STATUS_COLORS = {
 }
 
 
-class ReadOnlyAdmin(ModelAdmin):
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
-
-
 @admin.register(PushDelivery)
-class PushDeliveryAdmin(ReadOnlyAdmin):
+class PushDeliveryAdmin(ReadOnlyAdminMixin, ModelAdmin):
     list_display = (
         "created_at",
         "get_subject",
@@ -71,7 +61,7 @@ class PushDeliveryAdmin(ReadOnlyAdmin):
 
 
 @admin.register(Device)
-class DeviceAdmin(ReadOnlyAdmin):
+class DeviceAdmin(ReadOnlyAdminMixin, ModelAdmin):
     list_display = ("__str__", "get_user", "language", "last_seen")
     list_filter = ("platform", "language")
     list_select_related = ("session__user",)

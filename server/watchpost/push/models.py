@@ -190,7 +190,7 @@ class PushDelivery(models.Model):
         )
 
     def __str__(self) -> str:
-        return f"{self.get_kind_display()} {self.pk}"
+        return f"#{self.pk}"
 
     @property
     def expires_at(self) -> datetime:

@@ -49,7 +49,7 @@ def send_test_push(*, device: Device) -> PushDelivery:
     with transaction.atomic():
         delivery.save()
         claimed = outbox.claim_deliveries([delivery.id])
-    outbox.attempt_deliveries(claimed)
+    outbox.attempt_deliveries(claimed, wait_seconds=None)
     delivery.refresh_from_db()
     return delivery
 

@@ -6,7 +6,6 @@ from watchpost.accounts.models import Language
 from watchpost.events.models import EventType, Severity
 from watchpost.push.models import (
     ApnsEnvironment,
-    CameraSnooze,
     DeliveryStatus,
     Device,
     DevicePlatform,
@@ -62,7 +61,7 @@ class SnoozeRequestSerializer(serializers.Serializer[Any]):
     duration_minutes = serializers.ChoiceField(SnoozeDuration.choices)
 
 
-class SnoozeSerializer(serializers.Serializer[CameraSnooze]):
+class SnoozeSerializer(serializers.Serializer[Any]):
     camera_id = serializers.UUIDField()
     camera_name = serializers.CharField(source="camera.label")
     ends_at = serializers.DateTimeField()

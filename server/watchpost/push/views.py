@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from watchpost.accounts.authentication import get_request_session, get_request_user
+from watchpost.core.serializers import validate_data
 from watchpost.push import services
 from watchpost.push.models import Device
 from watchpost.push.serializers import (
@@ -29,11 +30,8 @@ class DeviceListView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Register this session's push token. A token belongs to its latest session only."""
-        serializer = DeviceRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        device, created = services.register_device(
-            session=get_request_session(request), **serializer.validated_data
-        )
+        fields = validate_data(DeviceRequestSerializer, request.data)
+        device, created = services.register_device(session=get_request_session(request), **fields)
         return Response(
             DeviceSerializer(device).data,
             status=status.HTTP_201_CREATED if created else status.HTTP_200_OK,
@@ -63,11 +61,8 @@ class PreferencesView(APIView):
     )
     def put(self, request: Request) -> Response:
         """Choose which events are pushed. Every event still reaches the inbox."""
-        serializer = PreferencesSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        preferences = services.update_preferences(
-            user=get_request_user(request), **serializer.validated_data
-        )
+        fields = validate_data(PreferencesSerializer, request.data)
+        preferences = services.update_preferences(user=get_request_user(request), **fields)
         return Response(PreferencesSerializer(preferences).data)
 
 
@@ -86,11 +81,8 @@ class SnoozeView(APIView):
     def put(self, request: Request, camera_id: UUID) -> Response:
         """Push only the camera's critical events to this user for the given duration."""
         membership = self.get_membership(camera_id)
-        serializer = SnoozeRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        snooze = services.snooze_camera(
-            membership=membership, camera_id=camera_id, **serializer.validated_data
-        )
+        fields = validate_data(SnoozeRequestSerializer, request.data)
+        snooze = services.snooze_camera(membership=membership, camera_id=camera_id, **fields)
         return Response(SnoozeSerializer(snooze).data)
 
     @extend_schema(operation_id="endSnooze", responses={204: None})

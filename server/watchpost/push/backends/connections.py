@@ -34,7 +34,9 @@ class ConnectionPool:
             self._free_slots.put_nowait(slot_index // REQUESTS_PER_CONNECTION)
 
     async def post(self, url: str, *, headers: dict[str, str], content: bytes) -> httpx.Response:
-        client_index = await self._free_slots.get()
+        # Bounds the queue during an outage; the outbox retries a request that gets no slot.
+        async with asyncio.timeout(settings.PUSH_TIMEOUT_SECONDS):
+            client_index = await self._free_slots.get()
         try:
             # httpx's timeout detects a silent connection; this one a silent stream on a busy one.
             async with asyncio.timeout(2 * settings.PUSH_TIMEOUT_SECONDS):

@@ -58,7 +58,7 @@ def build_fcm_body(notification: Notification) -> dict[str, Any]:
 
 def load_credentials(service_account_file: str) -> Credentials:
     try:
-        credentials: Credentials = Credentials.from_service_account_file(
+        credentials: Credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]  # unannotated
             service_account_file, scopes=[OAUTH_SCOPE]
         )
     except (OSError, ValueError) as error:
@@ -90,8 +90,9 @@ class FcmBackend(GatewayBackend):
         return str(credentials.token)
 
     def _refresh_token(self) -> None:
+        send_request = partial(Request(), timeout=settings.PUSH_TIMEOUT_SECONDS)
         try:
-            self._credentials.refresh(partial(Request(), timeout=settings.PUSH_TIMEOUT_SECONDS))
+            self._credentials.refresh(send_request)  # type: ignore[no-untyped-call]  # unannotated
         except GoogleAuthError as error:
             raise AccessTokenError(str(error)) from error
 

@@ -24,6 +24,12 @@ def _reset_backends():
     cache.clear()
 
 
+@pytest.fixture(autouse=True)
+def _wait_for_all_results(settings):
+    """A background thread could not record a result in a test's uncommitted transaction."""
+    settings.PUSH_RESULT_WAIT_SECONDS = None
+
+
 @pytest.fixture
 def backend(settings):
     """The RecordingBackend of both platforms."""

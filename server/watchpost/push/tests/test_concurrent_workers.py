@@ -1,8 +1,13 @@
+import asyncio
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from django.db import connection
 
+from watchpost.ingest.tests.helpers import wait_until
+from watchpost.push.backends.base import PushOutcome, PushResult
+from watchpost.push.dispatch import submit_coroutine
+from watchpost.push.models import PushDelivery
 from watchpost.push.tasks import send_deliveries
 from watchpost.push.tests.factories import PushDeliveryFactory
 
@@ -32,3 +37,16 @@ def test_concurrent_workers_send_a_delivery_once(backend):
     send_in_parallel_workers([PushDeliveryFactory().id] * 10)
 
     assert len(backend.notifications) == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_slow_response_is_recorded_after_the_worker_has_moved_on(backend, settings):
+    settings.PUSH_RESULT_WAIT_SECONDS = 0
+    responses = asyncio.Queue()
+    backend.send = lambda _notification: responses.get()
+    send_deliveries([PushDeliveryFactory().id])
+    assert PushDelivery.objects.get().status == "pending"
+
+    submit_coroutine(responses.put(PushResult(PushOutcome.ACCEPTED))).result()
+
+    wait_until(lambda: PushDelivery.objects.get().status == "sent")

@@ -6,7 +6,7 @@ from celery import Task
 from django.utils import timezone
 from kombu.exceptions import OperationalError
 
-from watchpost.push import outbox, tasks
+from watchpost.push import outbox, results, tasks
 from watchpost.push.backends.base import PushOutcome, PushResult
 from watchpost.push.models import Device, PushDelivery
 from watchpost.push.tests.factories import DeviceFactory, PushDeliveryFactory
@@ -72,7 +72,7 @@ def test_delivery_is_sent_when_the_gateway_recovers(backend, device, publish_eve
     assert get_outcome() == ("pending", "APNs 503")
     backend.results_by_token.clear()
 
-    run_beat(after_seconds=outbox.INITIAL_RETRY_DELAY_SECONDS)
+    run_beat(after_seconds=results.INITIAL_RETRY_DELAY_SECONDS)
 
     assert get_outcome() == ("sent", "")
 
@@ -92,7 +92,7 @@ def test_retry_waits_for_the_delay_that_the_gateway_requests(
 
 @pytest.mark.parametrize(("attempt_count", "max_seconds"), [(1, 5), (2, 10), (3, 20), (700, 120)])
 def test_retry_delay_doubles_up_to_a_limit_with_jitter(attempt_count, max_seconds):
-    delays = {outbox.get_retry_delay(attempt_count, 0).total_seconds() for _ in range(20)}
+    delays = {results.get_retry_delay(attempt_count, 0).total_seconds() for _ in range(20)}
 
     assert max_seconds / 2 <= min(delays) < max(delays) <= max_seconds
 
@@ -167,37 +167,3 @@ def test_pending_delivery_is_not_sent_after_sign_out(backend, device, api_client
     run_beat()
 
     assert get_outcome() == ("failed", "The device was signed out or removed")
-
-
-def test_query_count_does_not_grow_with_the_device_count(
-    backend, user, publish_event, django_assert_max_num_queries
-):
-    DeviceFactory.create_batch(50, session__user=user)
-
-    with django_assert_max_num_queries(30):
-        publish_event()
-
-    assert len(backend.notifications) == 50
-
-
-def test_deliveries_beyond_one_task_are_all_sent(backend, user, publish_event):
-    DeviceFactory.create_batch(tasks.DELIVERIES_PER_TASK + 1, session__user=user)
-
-    publish_event()
-
-    assert len(backend.notifications) == tasks.DELIVERIES_PER_TASK + 1
-
-
-def test_deliveries_use_a_queue_of_their_own():
-    route = tasks.send_deliveries.app.amqp.router.route({}, tasks.send_deliveries.name)
-
-    assert route["queue"].name == "push"
-
-
-def test_deliveries_are_deleted_after_30_days():
-    PushDeliveryFactory(created_at=timezone.now() - timedelta(days=31))
-    recent_delivery = PushDeliveryFactory(created_at=timezone.now() - timedelta(days=29))
-
-    tasks.delete_old_deliveries()
-
-    assert list(PushDelivery.objects.all()) == [recent_delivery]

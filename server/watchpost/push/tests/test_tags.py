@@ -1,4 +1,3 @@
-
 from django.utils import timezone
 
 from watchpost.push.backends.base import PushOutcome, PushResult
