@@ -62,13 +62,17 @@ export function createFakePushService(initialState: Partial<FakePushState> = {})
       return state.permission;
     },
     async getToken() {
-      if (state.tokenError) throw state.tokenError;
+      if (state.tokenError) {
+        throw state.tokenError;
+      }
       return { pushToken: state.pushToken, platform: "android" };
     },
     onTokenChange: (listener) => addListener(tokenListeners, listener),
     onReceive: (listener) => addListener(receiveListeners, listener),
     onTap(listener) {
-      if (launchPayload) listener(launchPayload);
+      if (launchPayload) {
+        listener(launchPayload);
+      }
       launchPayload = null;
       return addListener(tapListeners, listener);
     },
@@ -84,7 +88,9 @@ export function createFakePushService(initialState: Partial<FakePushState> = {})
       receiveListeners.forEach((listener) => listener(payload));
     },
     emitTap(payload) {
-      if (tapListeners.size === 0) launchPayload = payload;
+      if (tapListeners.size === 0) {
+        launchPayload = payload;
+      }
       tapListeners.forEach((listener) => listener(payload));
     },
     rotateToken(pushToken) {

@@ -19,7 +19,7 @@ export {
   tappedMessageOpened,
 } from "./pushSlice";
 export { selectActiveSnoozes } from "./snoozesSlice";
-export { endSnooze, snoozeCamera } from "./snoozeThunks";
+export { endSnooze, loadSnoozes, snoozeCamera } from "./snoozeThunks";
 export { startPush } from "./startPush";
 
 const persistedPreferences: PersistedSlice<PreferencesState, Pick<PreferencesState, "saved">> = {

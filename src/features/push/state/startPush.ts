@@ -7,13 +7,13 @@ import {
   selectIsAppActive,
   selectIsOnline,
 } from "@/features/connectivity/state";
+import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { PushPayload } from "@/services/api/schema";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 import type { AppThunk, FeatureContext } from "@/store/types";
 
 import { loadPreferences } from "./preferencesThunks";
 import { pushReceived, pushTapped } from "./pushSlice";
-import { reportUnexpectedError } from "./reportUnexpectedError";
 import { loadSnoozes } from "./snoozeThunks";
 import { startRegistration } from "./startRegistration";
 import { startSnoozeExpiry } from "./startSnoozeExpiry";

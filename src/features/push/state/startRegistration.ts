@@ -8,6 +8,7 @@ import {
   selectIsOnline,
 } from "@/features/connectivity/state";
 import { selectLanguage } from "@/features/settings/state";
+import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 import type { AppThunk, FeatureContext, RootState } from "@/store/types";
 
@@ -18,7 +19,6 @@ import {
   requestPushPermission,
 } from "./deviceThunks";
 import { registrationFailed, selectRegistrationStatus } from "./pushSlice";
-import { reportUnexpectedError } from "./reportUnexpectedError";
 
 export const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
