@@ -9,8 +9,8 @@ from django.utils.http import content_disposition_header, quote_etag
 from rest_framework import status
 from rest_framework.request import Request
 
+from watchpost.core.database import release_connection
 from watchpost.core.errors import build_client_error
-from watchpost.uploads.database import release_database_connection
 from watchpost.uploads.models import Upload
 from watchpost.uploads.storage import get_multipart_storage
 
@@ -72,7 +72,7 @@ def _build_range_error_response(upload: Upload) -> JsonResponse:
 
 
 def _read_video(upload: Upload, byte_range: range) -> AsyncIterator[bytes]:
-    release_database_connection()
+    release_connection()
     return _iterate_in_threads(get_multipart_storage().read_video(upload, byte_range))
 
 

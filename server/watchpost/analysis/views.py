@@ -20,6 +20,7 @@ from watchpost.analysis.serializers import (
     AnalysisUploadPageSerializer,
     AnalysisUploadQuerySerializer,
 )
+from watchpost.core.serializers import validate_data
 from watchpost.core.views import PublicAPIView
 from watchpost.ingest.services import ingest_analysis_result
 from watchpost.uploads.services import delete_upload
@@ -38,9 +39,8 @@ class AnalysisUploadListView(AnalysisServiceView):
     )
     def get(self, request: Request) -> Response:
         """List completed uploads, most recently completed first."""
-        query = AnalysisUploadQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        page = services.list_completed_uploads(**query.validated_data)
+        query = validate_data(AnalysisUploadQuerySerializer, request.query_params)
+        page = services.list_completed_uploads(**query)
         return Response(AnalysisUploadPageSerializer(page).data)
 
 
@@ -61,11 +61,8 @@ class AnalysisResultView(AnalysisServiceView):
     def post(self, request: Request, upload_id: UUID) -> Response:
         """Send the video's owner an analysis_done message. Idempotent on analysisJobId."""
         upload = services.get_completed_upload(upload_id)
-        serializer = AnalysisResultRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        result = ingest_analysis_result(
-            user=upload.user, file_name=upload.file_name, **serializer.validated_data
-        )
+        fields = validate_data(AnalysisResultRequestSerializer, request.data)
+        result = ingest_analysis_result(user=upload.user, file_name=upload.file_name, **fields)
         return Response(
             AnalysisResultSerializer(result).data,
             status=status.HTTP_201_CREATED if result.created else status.HTTP_200_OK,

@@ -1,14 +1,16 @@
 from django.contrib import admin
+from django.db.models import Model
 from django.http import HttpRequest
 from django.template.defaultfilters import filesizeformat
 from django.utils.translation import gettext_lazy as _
 
 from watchpost.accounts.admin.base import CascadingDeleteAdmin
+from watchpost.core.admin import ReadOnlyAdminMixin
 from watchpost.uploads.models import Upload
 
 
 @admin.register(Upload)
-class UploadAdmin(CascadingDeleteAdmin):
+class UploadAdmin(ReadOnlyAdminMixin, CascadingDeleteAdmin):
     """Shows what uses the storage. Administrators can delete a video, but cannot watch it."""
 
     list_display = ("file_name", "user", "format_size", "state", "created_at")
@@ -23,8 +25,5 @@ class UploadAdmin(CascadingDeleteAdmin):
     def format_size(self, upload: Upload) -> str:
         return filesizeformat(upload.size_bytes)
 
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Upload | None = None) -> bool:
-        return False
+    def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
+        return request.user.has_perm("uploads.delete_upload")

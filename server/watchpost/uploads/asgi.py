@@ -9,54 +9,29 @@ import re
 from typing import Any
 
 from asgiref.typing import ASGI3Application, ASGIReceiveCallable, ASGISendCallable, Scope
-from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 
-from watchpost.uploads.errors import BodyTimeoutError
+from watchpost.uploads.body_stream import RequestBodyStream
 
 PART_PATH_PATTERN = re.compile(r"/uploads/[^/]+/parts/\d+")
 
 
-class RequestBodyStream:
-    """A request body that is received on demand. Call read() from the view's thread only."""
-
-    def __init__(self, receive: ASGIReceiveCallable) -> None:
-        self._receive = receive
-        self._event_loop = asyncio.get_running_loop()
-        self._buffer = b""
-        self._has_more_body = True
-
-    def read(self, size: int) -> bytes:
-        """Return up to size bytes; none at the end of the body or after a disconnection."""
-        while not self._buffer and self._has_more_body:
-            future = asyncio.run_coroutine_threadsafe(self._receive_chunk(), self._event_loop)
-            self._buffer, self._has_more_body = future.result()
-        block, self._buffer = self._buffer[:size], self._buffer[size:]
-        return block
-
-    def close(self) -> None:
-        self._has_more_body = False
-
-    async def _receive_chunk(self) -> tuple[bytes, bool]:
-        timeout_seconds = settings.UPLOAD_IDLE_TIMEOUT_SECONDS
-        try:
-            async with asyncio.timeout(timeout_seconds):
-                message = await self._receive()
-        except TimeoutError as error:
-            raise BodyTimeoutError(f"No byte arrived for {timeout_seconds} s.") from error
-        if message["type"] != "http.request":
-            return b"", False
-        return message.get("body", b""), message.get("more_body", False)
-
-
 class StreamingASGIHandler(ASGIHandler):
-    """Calls the view before the body arrives. Synchronous views only."""
+    """Calls a synchronous view before the body arrives."""
 
-    async def read_body(self, receive: Any) -> Any:
-        return RequestBodyStream(receive)
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        body: Any = RequestBodyStream(receive)
+        # Django only forwards this argument to the two methods below.
+        await super().__call__(scope, body, send)
+        # Closing a connection with unread bytes resets it. A client that is still sending would
+        # then report a network error instead of the response that refused its part.
+        await body.discard_remainder()
 
-    async def listen_for_disconnect(self, receive: Any) -> None:
-        """Leave receive to the body stream. Django cancels this coroutine after the response."""
+    async def read_body(self, body: Any) -> Any:
+        return body
+
+    async def listen_for_disconnect(self, body: Any) -> None:
+        """Wait until Django cancels this coroutine. The view sees a disconnection as EOF."""
         await asyncio.Event().wait()
 
 
@@ -65,7 +40,7 @@ class PartStreamingMiddleware:
 
     def __init__(self, application: ASGI3Application) -> None:
         self._application = application
-        self._streaming_handler: Any = StreamingASGIHandler()
+        self._streaming_handler = StreamingASGIHandler()
 
     async def __call__(
         self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable

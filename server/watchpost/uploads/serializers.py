@@ -57,8 +57,6 @@ class UploadRequestSerializer(serializers.Serializer[None]):
 
 
 class UploadTokenSerializer(serializers.Serializer[Upload]):
-    """Base of the responses that carry an upload token for context["session"]."""
-
     upload_token = serializers.SerializerMethodField(
         help_text="Bearer token for this upload's parts, valid for 7 days."
     )

@@ -15,6 +15,7 @@ from watchpost.accounts.authentication import (
     get_request_session,
     get_request_user,
 )
+from watchpost.core.serializers import ErrorResponseSerializer, validate_data
 from watchpost.uploads import services
 from watchpost.uploads.authentication import UploadTokenAuthentication
 from watchpost.uploads.models import Upload
@@ -33,13 +34,12 @@ class UploadListView(APIView):
     @extend_schema(
         operation_id="create_upload",
         request=UploadRequestSerializer,
-        responses={201: CreatedUploadSerializer},
+        responses={201: CreatedUploadSerializer, 507: ErrorResponseSerializer},
     )
     def post(self, request: Request) -> Response:
         """Create a multipart upload. Idempotent on clientUploadId."""
-        serializer = UploadRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        upload = services.create_upload(user=get_request_user(request), **serializer.validated_data)
+        fields = validate_data(UploadRequestSerializer, request.data)
+        upload = services.create_upload(user=get_request_user(request), **fields)
         body = CreatedUploadSerializer(upload, context={"session": get_request_session(request)})
         return Response(body.data, status=status.HTTP_201_CREATED)
 
@@ -73,7 +73,7 @@ class UploadPartView(APIView):
                 "ETag", location="header", response=[200], description="The part's quoted SHA-256."
             ),
         ],
-        responses={200: None},
+        responses={200: None, 507: ErrorResponseSerializer},
     )
     def put(self, request: Request, upload_id: UUID, part_number: int) -> Response:
         """Store one part. Parts are numbered from 1; the last to arrive completes the upload."""
@@ -88,7 +88,9 @@ class UploadPartView(APIView):
 
 class UploadCompletionView(APIView):
     @extend_schema(
-        operation_id="complete_upload", request=None, responses={200: CompletedUploadSerializer}
+        operation_id="complete_upload",
+        request=None,
+        responses={200: CompletedUploadSerializer, 507: ErrorResponseSerializer},
     )
     def post(self, request: Request, upload_id: UUID) -> Response:
         """Assemble the video. Idempotent; 409 while parts are missing."""

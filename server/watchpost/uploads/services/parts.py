@@ -8,7 +8,7 @@ from django.db import transaction
 from django.http import Http404
 from django.utils import timezone
 
-from watchpost.uploads.database import release_database_connection
+from watchpost.core.database import release_connection
 from watchpost.uploads.errors import (
     PartChecksumError,
     PartConflictError,
@@ -33,13 +33,13 @@ def store_part(
         raise PartNumberError(f"part_number={part_number}: expected 1 to {upload.part_count}.")
 
     with delete_upload_if_lost(upload.id), _open_writer(upload, part_number) as writer:
-        release_database_connection()
+        release_connection()
         sha256 = _write_blocks(writer, blocks, expected_length=upload.get_part_length(part_number))
         if expected_sha256 and expected_sha256.lower() != sha256:
             raise PartChecksumError(f"X-Checksum-SHA256 differs from the body's SHA-256, {sha256}.")
 
         part = _record_checksum(upload, part_number, sha256)
-        release_database_connection()
+        release_connection()
         writer.commit()
 
     UploadPart.objects.filter(id=part.id).update(is_stored=True)

@@ -5,10 +5,10 @@ from collections.abc import Callable, Generator, Iterator
 from contextlib import closing, contextmanager, suppress
 from dataclasses import dataclass
 from functools import partial
-from typing import IO, TYPE_CHECKING
+from typing import IO, TYPE_CHECKING, cast
 from uuid import UUID
 
-from django.core.files.storage import storages
+from django.core.files.storage import default_storage
 from storages.backends.s3 import S3Storage
 
 from watchpost.uploads.models import Upload
@@ -42,9 +42,9 @@ class S3PartWriter(PartWriter):
 
 class S3MultipartStorage(MultipartStorage):
     def __init__(self) -> None:
-        self._storage: S3Storage = storages["default"]
-        self._bucket_name: str = self._storage.bucket_name
-        self._client: S3Client = self._storage.bucket.meta.client
+        bucket = cast(S3Storage, default_storage).bucket
+        self._bucket_name: str = bucket.name
+        self._client: S3Client = bucket.meta.client
 
     def create_upload(self, upload: Upload) -> str:
         response = self._client.create_multipart_upload(
@@ -75,7 +75,7 @@ class S3MultipartStorage(MultipartStorage):
                 self._client.abort_multipart_upload(
                     Bucket=self._bucket_name, Key=key, UploadId=multipart_upload["UploadId"]
                 )
-        self._storage.delete(key)
+        default_storage.delete(key)
 
     def read_video(self, upload: Upload, byte_range: range) -> Generator[bytes, None, None]:
         # S3Storage.open() would download the whole object first.
@@ -112,5 +112,5 @@ class S3MultipartStorage(MultipartStorage):
         try:
             yield
         except self._client.exceptions.NoSuchUpload as error:
-            if not self._storage.exists(get_video_name(upload.id)):
+            if not default_storage.exists(get_video_name(upload.id)):
                 raise MultipartUploadNotFoundError(f"upload_id={upload.id}") from error
