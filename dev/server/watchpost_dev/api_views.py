@@ -4,6 +4,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from watchpost.core.serializers import validate_data
 from watchpost.core.views import PublicAPIView
 from watchpost_dev.isolated_sites import create_isolated_site
 from watchpost_dev.mail_backend import list_mails
@@ -18,9 +19,7 @@ class DevelopmentAPIView(PublicAPIView):
 
 class IsolatedSiteView(DevelopmentAPIView):
     def post(self, request: Request) -> Response:
-        serializer = IsolatedSiteRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        site = create_isolated_site(**serializer.validated_data)
+        site = create_isolated_site(**validate_data(IsolatedSiteRequestSerializer, request.data))
         return Response(IsolatedSiteSerializer(site).data, status=status.HTTP_201_CREATED)
 
 

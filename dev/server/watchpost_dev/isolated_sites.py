@@ -2,9 +2,11 @@
 
 import secrets
 from dataclasses import dataclass
+from datetime import timedelta
 
 from django.conf import settings
 from django.db import transaction
+from django.utils import timezone
 
 from watchpost.accounts.models import AuthSession, User
 from watchpost.accounts.tokens import issue_tokens
@@ -13,6 +15,8 @@ from watchpost.sites.services import create_source
 from watchpost_dev.credentials import PASSWORD
 from watchpost_dev.seed import OPERATOR_NAMES, SITE_NAME, SOURCE_NAME
 from watchpost_dev.users import create_confirmed_user
+
+OFFLINE_DURATION = timedelta(minutes=20)
 
 
 @dataclass(frozen=True)
@@ -31,9 +35,14 @@ class IsolatedSite:
 
 
 @transaction.atomic
-def create_isolated_site(*, member_count: int, source_kind: str) -> IsolatedSite:
+def create_isolated_site(
+    *, member_count: int, source_kind: str, is_source_offline: bool
+) -> IsolatedSite:
     site = Site.objects.create(name=SITE_NAME)
-    _, source_token = create_source(site=site, name=SOURCE_NAME, kind=source_kind)
+    source, source_token = create_source(site=site, name=SOURCE_NAME, kind=source_kind)
+    if is_source_offline:
+        source.last_heartbeat_at = source.last_seen_at = timezone.now() - OFFLINE_DURATION
+        source.save()
     members = [_create_member(site, index) for index in range(member_count)]
     return IsolatedSite(source_token, settings.ANALYSIS_SERVICE_TOKEN, members)
 

@@ -11,6 +11,7 @@ MAX_MEMBER_COUNT = 1000
 class IsolatedSiteRequestSerializer(serializers.Serializer[Any]):
     member_count = serializers.IntegerField(min_value=0, max_value=MAX_MEMBER_COUNT, default=1)
     source_kind = serializers.ChoiceField(SourceKind.choices, default=SourceKind.GENERIC)
+    is_source_offline = serializers.BooleanField(default=False)
 
 
 class SignedInMemberSerializer(AuthResponseSerializer):

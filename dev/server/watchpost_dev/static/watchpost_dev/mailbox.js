@@ -20,7 +20,7 @@ function fillRow(mail, fields) {
 
 function fillSummary(mail, fields) {
   fields.subject.textContent = mail.subject;
-  fields.details.textContent = `${mail.to.join(", ")} · ${formatTime(mail.sentAt)}`;
+  fields.details.textContent = `${mail.to.join(", ")}\n${formatTime(mail.sentAt)}`;
 }
 
 function openMail(mail) {

@@ -20,7 +20,7 @@
       </div>
       <button class="icon-button" aria-label="Close">{% include "./icon.html" with name="close" %}</button>
     </form>
-    <iframe title="Mail content" data-field="content" sandbox="allow-popups allow-popups-to-escape-sandbox"></iframe>
+    <iframe title="Mail content" data-field="content" sandbox="allow-scripts allow-popups allow-popups-to-escape-sandbox"></iframe>
   </dialog>
   <script type="module" src="{% static 'watchpost_dev/mailbox.js' %}"></script>
 </section>

@@ -1,4 +1,4 @@
 {% extends "./base.html" %}
 
-{% block heading %}Your videos{% endblock %}
+{% block heading %}Videos{% endblock %}
 {% block main %}{% include "./website_panel.html" %}{% endblock %}
