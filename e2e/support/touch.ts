@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 const MOVE_STEP_COUNT = 12;
+const STEP_DURATION_SEC = 0.016;
 
 interface Point {
   x: number;
@@ -22,10 +23,13 @@ export async function dragFingers(page: Page, ...strokes: Stroke[]) {
       y: from.y + (to.y - from.y) * progress,
     }));
 
+  // Explicit timestamps keep the gesture's velocity independent of the machine's load.
+  const startTimeSec = Date.now() / 1000;
   for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
     await session.send("Input.dispatchTouchEvent", {
       type: step === 0 ? "touchStart" : "touchMove",
       touchPoints: getTouchPoints(step / MOVE_STEP_COUNT),
+      timestamp: startTimeSec + step * STEP_DURATION_SEC,
     });
   }
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });

@@ -33,12 +33,7 @@ export function useImageViewerViewModel(
   const imageFailures = useImageFailures(messageId);
   const imageSharing = useImageSharing(message, imageIndex);
 
-  const closeViewer = useCallback(() => {
-    // A swipe down calls this on several frames, and only the first call may go back.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }, [navigation]);
+  const closeViewer = useCallback(() => navigation.goBack(), [navigation]);
 
   // Message detail, beneath the viewer, explains that the message no longer exists.
   useEffect(() => {

@@ -4,11 +4,12 @@ import type { Size } from "@/features/messages/state/imageGeometry";
 import type { Box } from "@/services/api/schema";
 import { defineStyles } from "@/theme";
 
-export const BOX_BORDER_WIDTH = 2;
+export const BOX_OUTLINE_WIDTH = 2;
 const LABEL_AREA_HEIGHT = 24;
 
 export const createStyles = defineStyles(() => ({
-  box: { position: "absolute", borderRadius: 4 },
+  // An outline lies outside the box, on top of the line that the server draws into the preview.
+  box: { position: "absolute", borderRadius: 2, outlineStyle: "solid" },
   labelArea: { position: "absolute", height: LABEL_AREA_HEIGHT, justifyContent: "center" },
   label: {
     overflow: "hidden",

@@ -6,7 +6,7 @@ import { Text } from "@/components/Text";
 import type { Size } from "@/features/messages/state/imageGeometry";
 import { normalizeDetectionLabel } from "@/features/messages/state/messageFacts";
 import {
-  BOX_BORDER_WIDTH,
+  BOX_OUTLINE_WIDTH,
   createStyles,
   getBoxFrame,
   getLabelPosition,
@@ -41,7 +41,7 @@ export function SubjectBox({
   const styles = useStyles(createStyles);
   const text = useDetectionText(subject);
   const zoomedBoxStyle = useAnimatedStyle(() => ({
-    borderWidth: BOX_BORDER_WIDTH / (zoomScale?.get() ?? 1),
+    outlineWidth: BOX_OUTLINE_WIDTH / (zoomScale?.get() ?? 1),
   }));
   const zoomedLabelStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 / (zoomScale?.get() ?? 1) }],
@@ -53,7 +53,7 @@ export function SubjectBox({
         style={[
           styles.box,
           getBoxFrame(subject.box, imageSize),
-          { borderColor: color },
+          { outlineColor: color },
           zoomedBoxStyle,
         ]}
         testID="subject-box"

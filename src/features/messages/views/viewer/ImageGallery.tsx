@@ -26,6 +26,7 @@ export function ImageGallery({
   viewModel,
 }: ImageGalleryProps): ReactElement {
   const zoomScale = useSharedValue(1);
+  const pullDistance = useSharedValue(0);
   // A worklet copies every value that it references, so it must not reference viewModel.
   const { closeViewer } = viewModel;
 
@@ -36,7 +37,11 @@ export function ImageGallery({
 
   const closeAfterPull = ({ translateY, released }: VerticalPullOptions): void => {
     "worklet";
-    if (released && translateY > CLOSING_PULL_DISTANCE) {
+    // After the release translateY animates to 0, or jumps there under Reduce Motion.
+    if (!released) {
+      pullDistance.set(translateY);
+    } else if (pullDistance.get() > CLOSING_PULL_DISTANCE) {
+      pullDistance.set(0);
       scheduleOnRN(closeViewer);
     }
   };
