@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from datetime import timedelta
+from threading import BoundedSemaphore
 from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile
@@ -20,6 +21,9 @@ OUTLINE_COLORS: dict[str, str] = {
     Severity.INFO: "#E6E9F2",
 }
 DELETION_BATCH_SIZE = 200
+
+# Bounds the server's memory when many clients request renditions before a worker has stored them.
+_on_demand_rendering_semaphore = BoundedSemaphore(4)
 
 
 def store_original(*, content: bytes, info: ImageInfo) -> EventImage:
@@ -51,15 +55,16 @@ def ensure_event_renditions(*, event_id: UUID) -> None:
             ensure_rendition(image=image, rendition=rendition)
 
 
-def read_rendition(*, image: EventImage, rendition: Rendition) -> bytes:
+def read_rendition(*, image_id: UUID, rendition: Rendition) -> bytes:
     """Return the rendition's JPEG, rendering it when it is not in the storage."""
-    file_name = getattr(image, rendition).name
-    if not file_name:
-        return _create_rendition(image, rendition)
-    try:
-        return _read_file(file_name)
-    except FileNotFoundError:
-        return _create_rendition(image, rendition)
+    images = EventImage.objects.select_related("event")
+    if jpeg := _read_stored_rendition(images.get(id=image_id), rendition):
+        return jpeg
+    release_connection()
+    with _on_demand_rendering_semaphore:
+        # Another request may have rendered it while this one waited.
+        image = images.get(id=image_id)
+        return _read_stored_rendition(image, rendition) or _create_rendition(image, rendition)
 
 
 def delete_expired_events() -> None:
@@ -75,6 +80,14 @@ def delete_expired_events() -> None:
         while batch_ids := list(expired_ids[:DELETION_BATCH_SIZE]):
             Event.objects.filter(id__in=batch_ids).delete()
         expired_events_deleted.send(Event, site_id=site.id)
+
+
+def _read_stored_rendition(image: EventImage, rendition: Rendition) -> bytes | None:
+    file_name = getattr(image, rendition).name
+    try:
+        return _read_file(file_name) if file_name else None
+    except FileNotFoundError:
+        return None
 
 
 def _create_rendition(image: EventImage, rendition: Rendition) -> bytes:

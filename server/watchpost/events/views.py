@@ -1,10 +1,10 @@
 from uuid import UUID
 
 from django.http import HttpResponse
-from django.shortcuts import get_object_or_404
 from django.utils.cache import patch_cache_control
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 
 from watchpost.core.views import PublicAPIView
@@ -31,8 +31,10 @@ class ImageView(PublicAPIView):
             expires=request.query_params.get("expires", ""),
             signature=request.query_params.get("signature", ""),
         )
-        image = get_object_or_404(EventImage.objects.select_related("event"), id=image_id)
-        jpeg = read_rendition(image=image, rendition=Rendition(rendition))
+        try:
+            jpeg = read_rendition(image_id=image_id, rendition=Rendition(rendition))
+        except EventImage.DoesNotExist as error:
+            raise NotFound from error
         response = HttpResponse(jpeg, content_type="image/jpeg")
         patch_cache_control(response, private=True, max_age=DAY_SECONDS, immutable=True)
         return response

@@ -1,4 +1,4 @@
-"""Keeps open WebSockets in step with changes in the apps below this one."""
+"""Keeps messages and open WebSockets in step with changes in the apps below this one."""
 
 from typing import Any
 from uuid import UUID
@@ -6,7 +6,8 @@ from uuid import UUID
 from django.db.models.signals import post_delete, post_save
 from django.dispatch import receiver
 
-from watchpost.accounts.models import AuthSession
+from watchpost.accounts.deletion import deletion_started
+from watchpost.accounts.models import AuthSession, User
 from watchpost.events.signals import expired_events_deleted
 from watchpost.inbox.publishing import CloseCode, close_connections, publish_messages_changed
 from watchpost.sites.models import Membership
@@ -22,6 +23,13 @@ def close_member_connections(instance: Membership, **kwargs: Any) -> None:
     """Make the member refetch and reconnect; a connection joins its sites' groups only once."""
     publish_messages_changed(owner_id=instance.user_id)
     close_connections(owner_id=instance.user_id, code=CloseCode.MEMBERSHIPS_CHANGED)
+
+
+@receiver(deletion_started, sender=Membership)
+@receiver(deletion_started, sender=User)
+def delete_messages(instance: Membership | User, **kwargs: Any) -> None:
+    """Do the slow part of a deletion before it locks a row that create_messages needs."""
+    instance.messages.all().delete()
 
 
 @receiver(expired_events_deleted)
