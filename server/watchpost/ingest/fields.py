@@ -50,7 +50,7 @@ class CaseInsensitiveChoiceField(serializers.ChoiceField):
         self.enum_class = enum_class
 
     def to_internal_value(self, data: Any) -> TextChoices:
-        value = WORD_SEPARATORS.sub("_", str(data).strip().lower())
+        value = WORD_SEPARATORS.sub("_", _read_text(data).lower())
         if value not in self.choices:
             raise serializers.ValidationError(
                 f"Expected one of: {', '.join(self.choices)}.", code="invalid_choice"
@@ -79,7 +79,7 @@ class TimestampField(serializers.Field[datetime, Any, str, Any]):
 
     def to_internal_value(self, data: Any) -> datetime:
         try:
-            return _parse_timestamp(str(data).strip().upper())
+            return _parse_timestamp(_read_text(data).upper())
         except (ValueError, OverflowError, OSError) as error:
             raise serializers.ValidationError(
                 "Expected ISO 8601, such as 2027-01-09T09:39:12+01:00, "
@@ -97,6 +97,11 @@ def _parse_timestamp(text: str) -> datetime:
     if timestamp is None:
         raise ValueError(f"text={text!r} is not an ISO 8601 timestamp")
     return timestamp
+
+
+def _read_text(value: Any) -> str:
+    """Return a string or number as trimmed text, and anything else as an empty string."""
+    return str(value).strip() if isinstance(value, str | int | float) else ""
 
 
 def _normalize_key(key: str) -> str:

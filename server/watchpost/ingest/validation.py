@@ -11,10 +11,14 @@ from django.utils.translation import gettext_lazy as _
 from rest_framework.exceptions import ParseError
 from rest_framework.settings import api_settings
 
+from watchpost.core.parsers import check_json_value_count
+
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
 
 
 def decode_json_object(payload: bytes) -> dict[str, Any]:
+    """Decode payload, accepting NaN so that one such number rejects only its own field."""
+    check_json_value_count(payload)
     try:
         data = json.loads(payload)
     except (ValueError, RecursionError) as error:

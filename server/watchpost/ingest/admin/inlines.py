@@ -36,6 +36,7 @@ class FrigateConnectionInline(StackedInline):
         (
             _("MQTT broker"),
             {
+                "classes": ("inline-section",),
                 "fields": (
                     "mqtt_host",
                     "mqtt_port",
@@ -43,16 +44,22 @@ class FrigateConnectionInline(StackedInline):
                     "mqtt_username",
                     "mqtt_password",
                     "topic_prefix",
-                )
+                ),
             },
         ),
         (
             _("Snapshots"),
-            {"fields": ("api_url", "api_verifies_certificate", "api_username", "api_password")},
+            {
+                "classes": ("inline-section",),
+                "fields": ("api_url", "api_verifies_certificate", "api_username", "api_password"),
+            },
         ),
         (
             _("Alert rules"),
-            {"fields": ("dwell_limit_seconds", "helmet_model", "helmet_violation_class")},
+            {
+                "classes": ("inline-section",),
+                "fields": ("dwell_limit_seconds", "helmet_model", "helmet_violation_class"),
+            },
         ),
     )
 

@@ -54,8 +54,11 @@ def _parse_entry(field_path: str, entry: Any, warnings: WarningCollector) -> dic
 
 
 def _decode_base64(field_path: str, value: Any, warnings: WarningCollector) -> bytes | None:
+    if not isinstance(value, str):
+        warnings.add_warning(field_path, "base64Data is not a string.")
+        return None
     # Removes the prefix of a data URL. The decoder ignores line breaks and surplus padding.
-    encoded_content = str(value).rpartition(",")[2] + "=="
+    encoded_content = value.rpartition(",")[2] + "=="
     try:
         return base64.urlsafe_b64decode(encoded_content)
     except ValueError:

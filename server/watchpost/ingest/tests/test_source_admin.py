@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from watchpost.accounts.tests.factories import UserFactory
 from watchpost.inbox.models import Message
+from watchpost.ingest.source_status import record_rejection
 from watchpost.ingest.tests.factories import FrigateConnectionFactory
 from watchpost.ingest.tests.helpers import SOURCE_TOKEN
 from watchpost.sites.models import EventSource
@@ -91,8 +92,8 @@ def test_rotation_requires_the_change_permission(client, source):
     assert client.post(build_url("rotate_token", source.id)).status_code == 403
 
 
-def test_rejection_reason_is_shown_as_text(admin_client):
-    source = EventSourceFactory(last_rejection_reason="Unmapped eventType: <b>")
+def test_rejection_reason_is_shown_as_text(admin_client, source):
+    record_rejection(source, "Unmapped eventType: <b>")
 
     assert "Unmapped eventType: &lt;b&gt;" in admin_client.get(build_url("change", source.id)).text
 
@@ -150,6 +151,15 @@ def test_deleting_a_source_keeps_its_messages(admin_client, source, source_clien
 
     assert not EventSource.objects.exists()
     assert Message.objects.get().event.camera_label == "Gate"
+
+
+def test_frigate_connection_is_added_on_the_page_of_its_source(admin_client):
+    source = EventSourceFactory(kind="frigate")
+    row = {"mqtt_host": "nvr", "mqtt_port": 1883, "topic_prefix": "a", "api_url": "http://nvr:5000"}
+
+    change_source(admin_client, source, frigate_connection=row)
+
+    assert source.frigate_connection.api_url == "http://nvr:5000"
 
 
 def test_frigate_passwords_are_not_rendered(admin_client):

@@ -3,8 +3,9 @@ import unicodedata
 from datetime import UTC, datetime
 
 import pytest
-from rest_framework.exceptions import ValidationError
+from rest_framework.exceptions import ParseError, ValidationError
 
+from watchpost.core.parsers import MAX_JSON_VALUE_COUNT
 from watchpost.ingest.generic.adapter import parse_event
 
 OPTIONAL_FIELDS = [
@@ -93,6 +94,11 @@ def test_dwell_seconds_are_rounded(value):
 
 def test_report_kind_is_ignored_for_other_types():
     assert parse_fields(reportKind="heatmap").report_kind is None
+
+
+def test_document_with_too_many_values_is_refused():
+    with pytest.raises(ParseError, match=str(MAX_JSON_VALUE_COUNT)):
+        parse_fields(images=[None] * MAX_JSON_VALUE_COUNT)
 
 
 def test_unknown_field_is_named_in_a_warning():

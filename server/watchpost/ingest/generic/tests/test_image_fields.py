@@ -47,6 +47,12 @@ def test_invalid_base64_is_dropped():
     assert event_input.warnings == ("images[0] was dropped: base64Data is not valid Base64.",)
 
 
+def test_base64_data_of_another_type_is_dropped():
+    event_input = parse_images([{"base64Data": [255, 216]}], files=[])
+
+    assert event_input.warnings == ("images[0] was dropped: base64Data is not a string.",)
+
+
 def test_entries_without_base64_data_take_the_files_in_order():
     event_input = parse_images([None, {"base64Data": ENCODED_CONTENT}, {}], files=[b"1", b"2"])
 

@@ -41,13 +41,13 @@
 }
 
 /* django-unfold draws an inline's section headings like its field labels. */
-#frigate_connection-group .inline-related h2 {
+.inline-section > h2 {
   color: var(--color-primary-600);
   font-size: 0.75rem;
   letter-spacing: 0.06em;
   text-transform: uppercase;
 }
 
-.dark #frigate_connection-group .inline-related h2 {
+.dark .inline-section > h2 {
   color: var(--color-primary-400);
 }
