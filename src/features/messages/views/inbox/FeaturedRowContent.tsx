@@ -1,25 +1,48 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { CameraImage } from "@/components/CameraImage";
 import { EVENT_TYPE_ICONS } from "@/components/eventPresentation";
 import { IconCircle } from "@/components/IconCircle";
 import { SeverityBadge } from "@/components/SeverityBadge";
 import { Text } from "@/components/Text";
 import { createStyles } from "@/features/messages/styles/inbox/featuredRowContent.styles";
 import type { MessageRowViewModel } from "@/features/messages/viewModels/inbox/useMessageRow";
+import type { MessageImage } from "@/services/api/schema";
 import { useStyles } from "@/theme";
 
 import { ResolutionLine } from "./ResolutionLine";
-import { RowImage } from "./RowImage";
+import { RowImageFrame } from "./RowImageFrame";
 import { RowTitle } from "./RowTitle";
 
-export function FeaturedRowContent({ row }: { row: MessageRowViewModel }): ReactElement {
+const BACKDROP_BLUR_RADIUS = 20;
+
+interface FeaturedRowContentProps {
+  row: MessageRowViewModel;
+  image: MessageImage;
+}
+
+export function FeaturedRowContent({ row, image }: FeaturedRowContentProps): ReactElement {
   const styles = useStyles(createStyles);
   const { message } = row;
 
   return (
     <View testID="featured-row">
-      <RowImage message={message} rendition="preview" style={styles.image} />
+      {/* A crop could cut off the subject, so a blurred copy fills the space beside the image. */}
+      <RowImageFrame message={message} style={styles.image}>
+        <CameraImage
+          image={image}
+          rendition="thumbnail"
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          style={StyleSheet.absoluteFill}
+        />
+        <CameraImage
+          image={image}
+          rendition="preview"
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      </RowImageFrame>
       <View style={styles.badge}>
         <SeverityBadge severity={message.severity} />
       </View>

@@ -25,7 +25,7 @@ export const MessageRow = memo(function MessageRow({
   if (!row) {
     return null;
   }
-  const isFeatured = isFirst && row.message.images.length > 0;
+  const featuredImage = isFirst ? row.message.images[0] : undefined;
 
   return (
     <Touchable
@@ -37,7 +37,11 @@ export const MessageRow = memo(function MessageRow({
       style={[styles.card, !row.message.read && styles.raisedCard]}
       testID="message-row"
     >
-      {isFeatured ? <FeaturedRowContent row={row} /> : <StandardRowContent row={row} />}
+      {featuredImage ? (
+        <FeaturedRowContent row={row} image={featuredImage} />
+      ) : (
+        <StandardRowContent row={row} />
+      )}
     </Touchable>
   );
 });

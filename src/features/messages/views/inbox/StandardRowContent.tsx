@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { CameraImage } from "@/components/CameraImage";
 import { EVENT_TYPE_ICONS } from "@/components/eventPresentation";
 import { Icon } from "@/components/Icon";
 import { SeverityBadge } from "@/components/SeverityBadge";
@@ -11,21 +12,25 @@ import { useIsCompactLayout } from "@/hooks/useIsCompactLayout";
 import { useStyles } from "@/theme";
 
 import { ResolutionLine } from "./ResolutionLine";
-import { RowImage } from "./RowImage";
+import { RowImageFrame } from "./RowImageFrame";
 import { RowTitle } from "./RowTitle";
 
 export function StandardRowContent({ row }: { row: MessageRowViewModel }): ReactElement {
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactLayout();
   const { message } = row;
+  const [image] = message.images;
 
   return (
     <View style={styles.standardRow}>
-      <RowImage
+      <RowImageFrame
         message={message}
-        rendition="thumbnail"
         style={[styles.thumbnail, isCompact && styles.compactThumbnail]}
-      />
+      >
+        {image && (
+          <CameraImage image={image} rendition="thumbnail" style={StyleSheet.absoluteFill} />
+        )}
+      </RowImageFrame>
       <View style={styles.texts}>
         <RowTitle message={message}>
           <Icon name={EVENT_TYPE_ICONS[message.type]} size={18} color={message.severity} />
