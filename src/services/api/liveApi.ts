@@ -39,8 +39,10 @@ export function createLiveApi(
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
     let closeSocket: (() => void) | undefined;
 
-    function connect(isTokenRejected: boolean): void {
-      const accessToken = isTokenRejected ? client.refreshAccessToken() : client.getAccessToken();
+    function connect(rejectedToken: string | null): void {
+      const accessToken = rejectedToken
+        ? client.refreshAccessToken(rejectedToken)
+        : client.getAccessToken();
       accessToken.then(openSocket, handleTokenError);
     }
 
@@ -52,7 +54,8 @@ export function createLiveApi(
         socket: createWebSocket(socketUrl),
         authenticateFrame: { type: "authenticate", accessToken, language: client.getLanguage() },
         onFrame: handleFrame,
-        onClose: scheduleReconnect,
+        onClose: (closeCode) =>
+          scheduleReconnect(closeCode === UNAUTHORIZED_CLOSE_CODE ? accessToken : null),
       });
     }
 
@@ -68,17 +71,13 @@ export function createLiveApi(
       listener.onFrame(frame);
     }
 
-    function scheduleReconnect(closeCode: number | null): void {
-      const isTokenRejected = closeCode === UNAUTHORIZED_CLOSE_CODE;
-      reconnectTimer = setTimeout(
-        () => connect(isTokenRejected),
-        getReconnectDelayMs(failureCount),
-      );
+    function scheduleReconnect(rejectedToken: string | null): void {
+      reconnectTimer = setTimeout(() => connect(rejectedToken), getReconnectDelayMs(failureCount));
       failureCount += 1;
       listener.onDisconnect();
     }
 
-    connect(false);
+    connect(null);
     return () => {
       isSubscribed = false;
       clearTimeout(reconnectTimer);

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 
 import { selectAuthStatus } from "@/features/auth/state";
 import { selectIsAppActive, selectIsOnline } from "@/features/connectivity/state";
@@ -15,6 +15,9 @@ import { selectPendingChanges } from "./pendingChangesSlice";
 import { applyChangesToCounts, type UnreadCounts } from "./unreadCounts";
 
 export type ConnectionStatus = "live" | "connecting" | "unreachable" | "offline";
+
+// Keeps only the last result. The default WeakMap cache delays the collection of every old index.
+const createSelector = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
 
 const selectTable = (state: RootState): MessageTable => state.messageCache.table;
 const selectIndex = (state: RootState): MessageIndex => state.messageCache.index;
@@ -45,9 +48,10 @@ export function selectUnreadCount(state: RootState): number {
   return critical + warning + info;
 }
 
-const selectLoadedEntries = createSelector([selectIndex, selectPageBoundary], (index, boundary) =>
-  boundary ? index.slice(0, countEntriesThrough(index, boundary.lastEntry)) : index,
-);
+const selectLoadedEntries = createSelector([selectIndex, selectPageBoundary], (index, boundary) => {
+  const loadedCount = boundary ? countEntriesThrough(index, boundary.lastEntry) : index.length;
+  return loadedCount < index.length ? index.slice(0, loadedCount) : index;
+});
 
 function haveSameEntries(index: MessageIndex, otherIndex: MessageIndex): boolean {
   return index.length === otherIndex.length && index.every((entry, i) => entry === otherIndex[i]);
@@ -60,7 +64,7 @@ const selectFilteredEntries = createSelector(
       const record = getRecord(table, entry.id);
       return record && matchesFilter(applyChanges(record.message, changes), filter);
     }),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameEntries } },
+  { memoizeOptions: { resultEqualityCheck: haveSameEntries } },
 );
 
 /** Returns the Inbox's rows. The array changes only when a row is added or removed. */

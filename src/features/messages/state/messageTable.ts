@@ -7,7 +7,7 @@ export interface MessageRecord {
   revision: number;
 }
 
-type Shard = Readonly<Record<string, MessageRecord>>;
+type Shard = readonly MessageRecord[];
 
 /**
  * Records by message id, split into shards. An immutable update copies one shard, whereas an entity
@@ -22,34 +22,31 @@ function getShardIndex(messageId: string): number {
   return Number(messageId) % SHARD_COUNT;
 }
 
-function updateShard(
-  table: MessageTable,
-  messageId: string,
-  getNextShard: (shard: Shard) => Shard,
-): MessageTable {
+function replaceRecord(table: MessageTable, messageId: string, replacement: Shard): MessageTable {
   const shardIndex = getShardIndex(messageId);
-  return table.map((shard, index) => (index === shardIndex ? getNextShard(shard) : shard));
+  return table.map((shard, index) =>
+    index === shardIndex
+      ? shard.filter((record) => record.message.id !== messageId).concat(replacement)
+      : shard,
+  );
 }
 
 export function createMessageTable(): MessageTable {
-  return Array.from({ length: SHARD_COUNT }, () => ({}));
+  return Array.from({ length: SHARD_COUNT }, () => []);
 }
 
 export function getRecord(table: MessageTable, messageId: string): MessageRecord | undefined {
-  return table[getShardIndex(messageId)]?.[messageId];
+  return table[getShardIndex(messageId)]?.find((record) => record.message.id === messageId);
 }
 
 export function listRecords(table: MessageTable): MessageRecord[] {
-  return table.flatMap((shard) => Object.values(shard));
+  return table.flat();
 }
 
 export function setRecord(table: MessageTable, record: MessageRecord): MessageTable {
-  const { id } = record.message;
-  return updateShard(table, id, (shard) => ({ ...shard, [id]: record }));
+  return replaceRecord(table, record.message.id, [record]);
 }
 
 export function deleteRecord(table: MessageTable, messageId: string): MessageTable {
-  return updateShard(table, messageId, (shard) =>
-    Object.fromEntries(Object.entries(shard).filter(([id]) => id !== messageId)),
-  );
+  return replaceRecord(table, messageId, []);
 }
