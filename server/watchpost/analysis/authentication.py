@@ -11,25 +11,21 @@ from django.urls import reverse
 from django.utils.crypto import constant_time_compare
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from drf_spectacular.openapi import AutoSchema
-from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed, NotFound, PermissionDenied
 from rest_framework.request import Request
 
-from watchpost.uploads.authentication import get_bearer_token
+from watchpost.core.authentication import BearerAuthentication, get_bearer_token
 
 DOWNLOAD_URL_LIFETIME = timedelta(hours=24)
 
 
-class AnalysisServiceAuthentication(BaseAuthentication):
+class AnalysisServiceAuthentication(BearerAuthentication):
     """Refuses every request that lacks ANALYSIS_SERVICE_TOKEN."""
 
     def authenticate(self, request: Request) -> tuple[AnonymousUser, None]:
         if not constant_time_compare(get_bearer_token(request), _get_service_token()):
             raise AuthenticationFailed("The bearer token is not ANALYSIS_SERVICE_TOKEN.")
         return AnonymousUser(), None
-
-    def authenticate_header(self, request: Request) -> str:
-        return "Bearer"
 
 
 class AnalysisServiceScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]  # untyped __init_subclass__

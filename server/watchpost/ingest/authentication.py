@@ -4,15 +4,15 @@ from typing import Any
 
 from django.contrib.auth.models import AnonymousUser
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
-from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
 
+from watchpost.core.authentication import BearerAuthentication, get_bearer_token
 from watchpost.sites.models import EventSource
 from watchpost.sites.services import find_source_by_token
 
 
-class SourceTokenAuthentication(BaseAuthentication):
+class SourceTokenAuthentication(BearerAuthentication):
     """Requires a source token in the Authorization header. request.auth is the EventSource."""
 
     def authenticate(self, request: Request) -> tuple[AnonymousUser, EventSource]:
@@ -21,14 +21,11 @@ class SourceTokenAuthentication(BaseAuthentication):
             raise AuthenticationFailed("The source token is unknown or has been rotated.")
         return AnonymousUser(), source
 
-    def authenticate_header(self, request: Request) -> str:
-        return "Bearer"
-
     def get_token(self, request: Request) -> str:
-        scheme, _, token = request.headers.get("Authorization", "").partition(" ")
-        if scheme.lower() != "bearer":
+        token = get_bearer_token(request)
+        if not token:
             raise NotAuthenticated("Expected the header Authorization: Bearer <source token>.")
-        return token.strip()
+        return token
 
 
 class PathTokenAuthentication(SourceTokenAuthentication):

@@ -1,4 +1,4 @@
-"""The upload token, which outlives the access token because iOS fixes a queued task's headers."""
+"""The upload token outlives the access token because a queued iOS task keeps its headers."""
 
 from datetime import timedelta
 from typing import Any
@@ -7,11 +7,11 @@ from uuid import UUID
 from django.core import signing
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from drf_spectacular.openapi import AutoSchema
-from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from watchpost.accounts.models import AuthSession, User
+from watchpost.core.authentication import BearerAuthentication, get_bearer_token
 
 UPLOAD_TOKEN_LIFETIME = timedelta(days=7)
 
@@ -21,7 +21,7 @@ def issue_upload_token(*, upload_id: UUID, session: AuthSession) -> str:
     return _create_signer(upload_id).sign(str(session.id))
 
 
-class UploadTokenAuthentication(BaseAuthentication):
+class UploadTokenAuthentication(BearerAuthentication):
     """Accepts the token of the upload in the URL, and leaves other tokens to the next class."""
 
     def authenticate(self, request: Request) -> tuple[User, AuthSession] | None:
@@ -40,9 +40,6 @@ class UploadTokenAuthentication(BaseAuthentication):
             )
         return session.user, session
 
-    def authenticate_header(self, request: Request) -> str:
-        return "Bearer"
-
 
 class UploadTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]  # untyped __init_subclass__
     target_class = UploadTokenAuthentication
@@ -50,11 +47,6 @@ class UploadTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-unty
 
     def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, Any]:
         return {"type": "http", "scheme": "bearer"}
-
-
-def get_bearer_token(request: Request) -> str:
-    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
-    return token.strip() if scheme.lower() == "bearer" else ""
 
 
 def _create_signer(upload_id: UUID) -> signing.TimestampSigner:

@@ -1,10 +1,12 @@
 """The interface between the upload services and a storage backend."""
 
+import errno
 from abc import ABC, abstractmethod
-from collections.abc import Generator
-from contextlib import AbstractContextManager
+from collections.abc import Generator, Iterator
+from contextlib import AbstractContextManager, contextmanager
 from uuid import UUID
 
+from watchpost.uploads.errors import InsufficientStorageError
 from watchpost.uploads.models import Upload
 
 BLOCK_SIZE_BYTES = 1024**2
@@ -63,3 +65,13 @@ class MultipartStorage(ABC):
 def get_video_name(upload_id: UUID) -> str:
     """Return the completed video's name in the default storage."""
     return f"videos/{upload_id}"
+
+
+@contextmanager
+def translate_disk_full_error() -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        if error.errno in {errno.ENOSPC, errno.EDQUOT}:
+            raise InsufficientStorageError from error
+        raise

@@ -10,7 +10,6 @@ Parts are written at their offsets in one sparse file, so completion is a rename
 The kernel releases a flock when its process dies, so a crash leaves no stale lock.
 """
 
-import errno
 import fcntl
 import os
 import shutil
@@ -23,7 +22,6 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 
-from watchpost.uploads.errors import InsufficientStorageError
 from watchpost.uploads.models import Upload
 from watchpost.uploads.storage.base import (
     BLOCK_SIZE_BYTES,
@@ -32,6 +30,7 @@ from watchpost.uploads.storage.base import (
     NullPartWriter,
     PartWriter,
     get_video_name,
+    translate_disk_full_error,
 )
 from watchpost.uploads.storage.file_writers import InPlacePartWriter, PartRegion, SpooledPartWriter
 
@@ -39,7 +38,7 @@ from watchpost.uploads.storage.file_writers import InPlacePartWriter, PartRegion
 class FileSystemMultipartStorage(MultipartStorage):
     def create_upload(self, upload: Upload) -> str:
         incomplete_path = _get_incomplete_path(upload.id)
-        with _translate_disk_full_error():
+        with translate_disk_full_error():
             incomplete_path.parent.mkdir(parents=True, exist_ok=True)
             incomplete_path.touch()
             _sync_parent_directories(incomplete_path)
@@ -47,7 +46,7 @@ class FileSystemMultipartStorage(MultipartStorage):
 
     @contextmanager
     def open_part(self, upload: Upload, part_number: int) -> Iterator[PartWriter]:
-        with _translate_disk_full_error(), ExitStack() as open_files:
+        with translate_disk_full_error(), ExitStack() as open_files:
             try:
                 writer = _open_writer(upload, part_number, open_files)
             except FileNotFoundError:
@@ -58,7 +57,7 @@ class FileSystemMultipartStorage(MultipartStorage):
     def complete_upload(self, upload: Upload) -> None:
         incomplete_path = _get_incomplete_path(upload.id)
         video_path = _get_video_path(upload.id)
-        with _translate_disk_full_error():
+        with translate_disk_full_error():
             video_path.parent.mkdir(parents=True, exist_ok=True)
             try:
                 incomplete_path.rename(video_path)
@@ -138,13 +137,3 @@ def _delete_directory(directory: Path) -> None:
         directory.rename(deleted_directory)
     with suppress(FileNotFoundError):
         shutil.rmtree(deleted_directory)
-
-
-@contextmanager
-def _translate_disk_full_error() -> Iterator[None]:
-    try:
-        yield
-    except OSError as error:
-        if error.errno in {errno.ENOSPC, errno.EDQUOT}:
-            raise InsufficientStorageError from error
-        raise

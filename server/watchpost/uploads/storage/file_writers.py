@@ -23,7 +23,7 @@ class PartRegion:
     @contextmanager
     def lock_video(self) -> Iterator[None]:
         fcntl.flock(self.video_file, fcntl.LOCK_EX)
-        # After an error, closing the file releases the lock, and only once its buffer is flushed.
+        # No finally: after an error the lock must outlast the buffer, so close() releases it.
         yield
         self.video_file.flush()
         fcntl.flock(self.video_file, fcntl.LOCK_UN)

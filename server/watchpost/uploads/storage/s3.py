@@ -18,6 +18,7 @@ from watchpost.uploads.storage.base import (
     MultipartUploadNotFoundError,
     PartWriter,
     get_video_name,
+    translate_disk_full_error,
 )
 
 if TYPE_CHECKING:
@@ -27,7 +28,7 @@ if TYPE_CHECKING:
 
 @dataclass(frozen=True)
 class S3PartWriter(PartWriter):
-    """Collects the part in an anonymous file, because S3 would let unverified bytes replace it."""
+    """Spools the part until it is verified, because S3 lets any request replace a stored part."""
 
     spool_file: IO[bytes]
     upload_part: Callable[[IO[bytes]], None]
@@ -54,7 +55,7 @@ class S3MultipartStorage(MultipartStorage):
 
     @contextmanager
     def open_part(self, upload: Upload, part_number: int) -> Iterator[PartWriter]:
-        with tempfile.TemporaryFile() as spool_file:
+        with translate_disk_full_error(), tempfile.TemporaryFile() as spool_file:
             yield S3PartWriter(spool_file, partial(self._upload_part, upload, part_number))
 
     def complete_upload(self, upload: Upload) -> None:

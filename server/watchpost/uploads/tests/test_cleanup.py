@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from django.utils import timezone
 
@@ -71,3 +72,13 @@ def test_files_are_deleted_after_their_task_was_lost(
 
     assert file_system_backend() == []
     assert not PendingDeletion.objects.exists()
+
+
+def test_failing_deletion_does_not_block_the_others(media_root, db):
+    failing_deletion = PendingDeletion.objects.create(upload_id=uuid4())
+    (media_root / "videos" / str(failing_deletion.upload_id)).mkdir(parents=True)
+    PendingDeletion.objects.create(upload_id=uuid4())
+
+    abort_abandoned_uploads()
+
+    assert PendingDeletion.objects.get() == failing_deletion
