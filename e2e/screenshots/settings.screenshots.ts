@@ -1,4 +1,5 @@
 import { expect, test } from "../support/screenshotFixtures";
+import { createVideoFile, MEGABYTE, UploadsTab } from "../support/UploadsTab";
 import { API_URL } from "../support/urls";
 
 test("Settings and its sheets", async ({ phone, page, site, t, captureScreen }) => {
@@ -79,4 +80,15 @@ test("Account without a site", async ({ phone, page, site, captureScreen }) => {
   await phone.openTab("Settings");
   await page.getByRole("button", { name: site.operator.email }).click();
   await captureScreen("account-no-site");
+});
+
+test("Sign out with an unfinished upload", async ({ phone, page, site, t, captureScreen }) => {
+  await page.route(`${API_URL}/uploads`, () => undefined);
+  const uploads = await UploadsTab.open(phone, site);
+  await uploads.pickVideo(createVideoFile("yard.mp4", MEGABYTE));
+  await expect(uploads.getRow("yard.mp4")).toBeVisible();
+  await phone.openTab("Settings");
+  await page.getByRole("button", { name: t("settings:signOut.action") }).click();
+  await expect(page.getByText(t("settings:signOut.uploads", { count: 1 }))).toBeVisible();
+  await captureScreen("sign-out-unfinished-upload");
 });

@@ -11,17 +11,26 @@ export interface LegalLinks {
 
 /** Opens the pages whose addresses the server publishes in GET /config. */
 export function useLegalLinks(): LegalLinks {
-  const { api } = useServices();
-  const { t } = useTranslation();
+  const { api, toast } = useServices();
+  const { t } = useTranslation(["common", "auth"]);
   const { openWebPage } = useLinks();
   const showErrorToast = useErrorToast();
 
-  function openPage(urlField: "termsUrl" | "privacyUrl"): void {
-    api.config.getConfig().then(
-      (config) => openWebPage(config[urlField]),
-      (error: unknown) => showErrorToast(error, t("openFailed")),
-    );
+  async function openPage(urlField: "termsUrl" | "privacyUrl"): Promise<void> {
+    try {
+      const url = (await api.config.getConfig())[urlField];
+      if (url === null) {
+        toast.showInfo(t("auth:legalPageMissing"));
+      } else {
+        openWebPage(url);
+      }
+    } catch (error) {
+      showErrorToast(error, t("openFailed"));
+    }
   }
 
-  return { openTerms: () => openPage("termsUrl"), openPrivacy: () => openPage("privacyUrl") };
+  return {
+    openTerms: () => void openPage("termsUrl"),
+    openPrivacy: () => void openPage("privacyUrl"),
+  };
 }

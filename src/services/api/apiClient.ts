@@ -1,17 +1,17 @@
 import {
-  create,
-  getAdapter,
-  isAxiosError,
-  isCancel,
   type AxiosInstance,
   type AxiosResponse,
+  create,
+  getAdapter,
   type InternalAxiosRequestConfig,
+  isAxiosError,
+  isCancel,
 } from "axios";
 
 import type { SecureStore } from "@/services/device/SecureStore";
 
 import { convertAxiosError, createSessionEndedError } from "./ApiError";
-import { createApiSession, type ApiSession } from "./apiSession";
+import { type ApiSession, createApiSession } from "./apiSession";
 import type { Language, TokenPair } from "./schema";
 import { createTokenStorage, type TokenStorage } from "./tokenStorage";
 
@@ -37,8 +37,8 @@ export interface ApiClient {
   tokenStorage: TokenStorage;
   getLanguage(): Language;
   getAccessToken(): Promise<string>;
-  /** Concurrent calls share one request. */
-  refreshAccessToken(): Promise<string>;
+  /** Returns a token to replace `rejectedToken`. All calls for one token share one request. */
+  refreshAccessToken(rejectedToken: string): Promise<string>;
   /** Exchanges `refreshToken` for new tokens without changing the current session. */
   requestTokens(refreshToken: string): Promise<TokenPair>;
   startSession(tokens: TokenPair): Promise<void>;
@@ -110,11 +110,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       if (!isAxiosError(error) || error.response?.status !== 401) {
         throw error;
       }
-      // Another request may have renewed the token while this one was in flight.
-      const latestToken = await session.getAccessToken();
-      return sendWithToken(
-        latestToken === accessToken ? await session.refreshAccessToken() : latestToken,
-      );
+      return sendWithToken(await session.refreshAccessToken(accessToken));
     }
   }
 
@@ -126,7 +122,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     getLanguage,
     requestTokens,
     getAccessToken: () => currentSession.getAccessToken(),
-    refreshAccessToken: () => currentSession.refreshAccessToken(),
+    refreshAccessToken: (rejectedToken) => currentSession.refreshAccessToken(rejectedToken),
     async startSession(tokens) {
       currentSession.end();
       await tokenStorage.writeTokens(tokens);

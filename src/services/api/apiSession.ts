@@ -7,8 +7,8 @@ export interface ApiSession {
   /** Aborted when the session ends. */
   readonly signal: AbortSignal;
   getAccessToken(): Promise<string>;
-  /** Concurrent calls share one request. */
-  refreshAccessToken(): Promise<string>;
+  /** Returns a token to replace `rejectedToken`. All calls for one token share one request. */
+  refreshAccessToken(rejectedToken: string): Promise<string>;
   end(): void;
 }
 
@@ -69,7 +69,11 @@ export function createApiSession({
   return {
     signal: abortController.signal,
     getAccessToken: async () => (await getTokens()).accessToken,
-    refreshAccessToken() {
+    async refreshAccessToken(rejectedToken) {
+      const { accessToken } = await getTokens();
+      if (accessToken !== rejectedToken) {
+        return accessToken;
+      }
       activeRefresh ??= refreshTokens().finally(() => {
         activeRefresh = null;
       });

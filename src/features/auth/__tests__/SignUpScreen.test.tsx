@@ -82,3 +82,14 @@ it.each([
 
   expect(services.links.openWebPage).toHaveBeenCalledWith(expectedUrl);
 });
+
+it("says so when the server has no address for the terms", async () => {
+  const services = await renderSignUp();
+  services.api.config.getConfig = async () => ({ ...FAKE_APP_CONFIG, termsUrl: null });
+
+  await userEvent.press(screen.getByRole("link", { name: "Terms of use" }));
+
+  expect(services.toast.showInfo).toHaveBeenCalledWith(
+    expect.stringContaining("hasn't been published"),
+  );
+});

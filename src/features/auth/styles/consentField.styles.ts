@@ -1,6 +1,7 @@
 import { defineStyles } from "@/theme";
 
 export const createStyles = defineStyles(({ spacing, size }) => ({
+  field: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center" },
   checkbox: {
     width: size.touchTarget,

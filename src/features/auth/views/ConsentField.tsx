@@ -36,7 +36,7 @@ export function ConsentField({ control, legalLinks }: ConsentFieldProps): ReactE
   }
 
   return (
-    <View>
+    <View style={styles.field}>
       <View style={styles.row}>
         <Touchable
           role="checkbox"

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
-import { FormCard } from "@/components/FormCard";
 import { EmptyState } from "@/components/EmptyState";
+import { FormCard } from "@/components/FormCard";
 import { ScrollScreen } from "@/components/Screen";
 import { StackHeader } from "@/components/StackHeader";
 import { Text } from "@/components/Text";

@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { sessionEnded, sessionStarted, userUpdated } from "@/features/auth/state";
-import type { User } from "@/services/api/schema";
+import type { User, UserLocale, UserTheme } from "@/services/api/schema";
 
 /** The settings that are stored with the account. */
-export type DisplaySettings = Pick<User, "locale" | "theme">;
+export interface DisplaySettings {
+  locale: UserLocale;
+  theme: UserTheme;
+}
 
 export interface SettingsState extends DisplaySettings {
   /** Already applied on this phone, and not yet confirmed by the server. */

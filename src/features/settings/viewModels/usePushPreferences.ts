@@ -10,8 +10,8 @@ import {
 } from "@/features/push/state";
 import { useErrorToast } from "@/hooks/useErrorToast";
 import { useServices } from "@/hooks/useServices";
-import type { EventType, Preferences } from "@/services/api/schema";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
+import type { EventType, Preferences } from "@/services/api/schema";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 export interface PushPreferences {

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useState } from "react";
 import { selectIsOnline } from "@/features/connectivity/state";
 import { loadSnoozes, selectActiveSnoozes } from "@/features/push/state";
 import { useServices } from "@/hooks/useServices";
-import type { Snooze } from "@/services/api/schema";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
+import type { Snooze } from "@/services/api/schema";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 type LoadStatus = "loading" | "loaded" | "failed";

@@ -58,7 +58,7 @@ describe("token refresh", () => {
   it("uses the renewed tokens after a relaunch", async () => {
     const { client, secureStore } = await createClientWithExpiredToken();
 
-    await client.refreshAccessToken();
+    await client.refreshAccessToken(EXPIRED_TOKENS.accessToken);
 
     expect(await createTestApiClient(secureStore).client.getAccessToken()).toBe("renewed-access");
   });

@@ -1,0 +1,29 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { renderUploadAt30Percent } from "@test/uploads/renderUploads";
+
+import { pressButton } from "./renderSettings";
+
+jest.useFakeTimers();
+
+async function openSignOutDialogDuringUpload() {
+  const app = await renderUploadAt30Percent();
+  await userEvent.press(screen.getByTestId("tab-Settings"));
+  await pressButton("Sign out");
+  return app;
+}
+
+it("says that an unfinished upload will be cancelled", async () => {
+  await openSignOutDialogDuringUpload();
+
+  expect(screen.getByText("1 unfinished upload will be cancelled.")).toBeOnTheScreen();
+});
+
+it("aborts the upload on the server", async () => {
+  const app = await openSignOutDialogDuringUpload();
+
+  await userEvent.press(screen.getByTestId("sign-out-confirm"));
+
+  await screen.findByRole("heading", { name: "Sign in" });
+  expect(app.server.remoteUploads.size).toBe(0);
+});
