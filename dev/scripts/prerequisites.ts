@@ -5,7 +5,12 @@ import path from "node:path";
 
 import which from "which";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 export function exitWithMessage(message: string): never {
   console.error(message);

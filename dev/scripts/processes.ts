@@ -18,6 +18,9 @@ interface ServerOptions {
   env?: Record<string, string>;
 }
 
+const WORKER_COMMAND =
+  "celery -A config --quiet worker --queues push,default --pool threads --concurrency 8 --without-mingle --without-gossip";
+
 /** Lets Expo start without a network, a terminal or a browser. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
@@ -51,17 +54,19 @@ export function activateServerEnvironment(): void {
 /** Without REDIS_URL the dev settings run tasks inside the server, so there is no worker. */
 export function createServerCommands(options: ServerOptions, granianFlags = ""): Command[] {
   const { host, port } = options;
-  const commands = {
-    server: `granian --interface asginl --host ${host} --port ${port} --workers-kill-timeout 2 ${granianFlags} config.asgi:application`,
-    ...(process.env.REDIS_URL && {
-      worker:
-        "celery -A config --quiet worker --queues push,default --pool threads --concurrency 8 --without-mingle --without-gossip",
-      beat: "celery -A config --quiet beat",
-    }),
-  };
-  return Object.entries(commands).map(([name, command]) =>
-    createServerCommand(name, command, options),
+  const server = createServerCommand(
+    "server",
+    `granian --interface asginl --host ${host} --port ${port} --workers-kill-timeout 2 ${granianFlags} config.asgi:application`,
+    options,
   );
+  if (!process.env.REDIS_URL) {
+    return [server];
+  }
+  return [
+    server,
+    createServerCommand("worker", WORKER_COMMAND, options),
+    createServerCommand("beat", "celery -A config --quiet beat", options),
+  ];
 }
 
 /** Runs command to its end, and exits this process if it fails. */

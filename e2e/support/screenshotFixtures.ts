@@ -15,7 +15,11 @@ interface ScreenshotFixtures {
 
 async function waitForImagesAndTransitions(page: Page) {
   await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+    [...document.images].every((image) => {
+      // A lazy image outside the screen would never complete.
+      image.loading = "eager";
+      return image.complete;
+    }),
   );
   // Reanimated drives its transitions from JavaScript, so there is no animation to await.
   await page.waitForTimeout(400);

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { selectTappedMessageId, tappedMessageOpened } from "@/features/push/state";
-import { incomingShareShown, selectHasIncomingShare } from "@/features/uploads/state";
+import { uploadsTabOpened, selectIsUploadsTabRequested } from "@/features/uploads/state";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 import type { ScreenProps } from "./types";
@@ -12,15 +12,15 @@ import type { ScreenProps } from "./types";
  */
 export function usePendingNavigation(navigation: ScreenProps<"Tabs">["navigation"]): void {
   const dispatch = useAppDispatch();
-  const hasIncomingShare = useAppSelector(selectHasIncomingShare);
+  const isUploadsTabRequested = useAppSelector(selectIsUploadsTabRequested);
   const tappedMessageId = useAppSelector(selectTappedMessageId);
 
   useEffect(() => {
-    if (hasIncomingShare) {
+    if (isUploadsTabRequested) {
       navigation.popTo("Tabs", { screen: "Uploads" });
-      dispatch(incomingShareShown());
+      dispatch(uploadsTabOpened());
     }
-  }, [dispatch, hasIncomingShare, navigation]);
+  }, [dispatch, isUploadsTabRequested, navigation]);
 
   useEffect(() => {
     if (tappedMessageId !== null) {

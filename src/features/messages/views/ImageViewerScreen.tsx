@@ -66,7 +66,7 @@ export function ImageViewerScreen({ route }: ScreenProps<"ImageViewer">): ReactE
               {hasFullImageFailed && !hasFailed && (
                 <Banner
                   icon="image-size-select-large"
-                  tone="info"
+                  tone="primary"
                   title={t("image.previewOnly")}
                   action={retryAction}
                 />
