@@ -22,6 +22,12 @@ body {
   outline: none;
 }
 
+/* Chromium would treat a horizontal swipe as a scroll and delay its touch events. */
+[data-testid="upload-row"],
+[data-testid="upload-row"] * {
+  touch-action: pan-y;
+}
+
 .desktop {
   display: flex;
   flex: 1;

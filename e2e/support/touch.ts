@@ -28,7 +28,8 @@ export async function dragFingers(page: Page, ...strokes: Stroke[]) {
   for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
     await session.send("Input.dispatchTouchEvent", {
       type: step === 0 ? "touchStart" : "touchMove",
-      touchPoints: getTouchPoints(step / MOVE_STEP_COUNT),
+      // A finger accelerates, so a recognizer knows its direction by the time it activates.
+      touchPoints: getTouchPoints((step / MOVE_STEP_COUNT) ** 2),
       timestamp: startTimeSec + step * STEP_DURATION_SEC,
     });
   }

@@ -1,6 +1,10 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { ForgotPasswordScreen } from "@/features/auth/views/ForgotPasswordScreen";
 import { SignInScreen } from "@/features/auth/views/SignInScreen";
@@ -16,10 +20,15 @@ import { themes, useTheme } from "@/theme";
 import { linking } from "./linking";
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./types";
+import { usePendingNavigation } from "./usePendingNavigation";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  usePendingNavigation(navigation, isReady && isSignedIn);
+
   const theme = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -31,7 +40,12 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
   );
 
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      linking={linking}
+      theme={navigationTheme}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedIn ? (
           <>

@@ -1,32 +1,36 @@
+import { type NavigationContainerRef, StackActions } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { selectTappedMessageId, tappedMessageOpened } from "@/features/push/state";
-import { uploadsTabOpened, selectIsUploadsTabRequested } from "@/features/uploads/state";
+import { selectIsUploadsTabRequested, uploadsTabOpened } from "@/features/uploads/state";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-import type { ScreenProps } from "./types";
+import type { RootStackParamList } from "./types";
 
 /**
  * Opens the screen for a shared video or a tapped notification. Both wait in the store until
- * the user is signed in and the tabs are mounted.
+ * canNavigate, that is until the navigator is mounted and the user is signed in.
  */
-export function usePendingNavigation(navigation: ScreenProps<"Tabs">["navigation"]): void {
+export function usePendingNavigation(
+  navigation: NavigationContainerRef<RootStackParamList>,
+  canNavigate: boolean,
+): void {
   const dispatch = useAppDispatch();
   const isUploadsTabRequested = useAppSelector(selectIsUploadsTabRequested);
   const tappedMessageId = useAppSelector(selectTappedMessageId);
 
   useEffect(() => {
-    if (isUploadsTabRequested) {
-      navigation.popTo("Tabs", { screen: "Uploads" });
+    if (canNavigate && isUploadsTabRequested) {
+      navigation.dispatch(StackActions.popTo("Tabs", { screen: "Uploads" }));
       dispatch(uploadsTabOpened());
     }
-  }, [dispatch, isUploadsTabRequested, navigation]);
+  }, [canNavigate, dispatch, isUploadsTabRequested, navigation]);
 
   useEffect(() => {
-    if (tappedMessageId !== null) {
-      navigation.popTo("Tabs", { screen: "Inbox" });
-      navigation.push("MessageDetail", { messageId: tappedMessageId });
+    if (canNavigate && tappedMessageId !== null) {
+      navigation.dispatch(StackActions.popTo("Tabs", { screen: "Inbox" }));
+      navigation.dispatch(StackActions.push("MessageDetail", { messageId: tappedMessageId }));
       dispatch(tappedMessageOpened());
     }
-  }, [dispatch, navigation, tappedMessageId]);
+  }, [canNavigate, dispatch, navigation, tappedMessageId]);
 }
