@@ -8,12 +8,7 @@ export { resumeUploadsInBackground } from "./background/resumeUploadsInBackgroun
 export { selectUnfinishedUploadCount } from "./selectors";
 export { startUploads } from "./startUploads";
 export { cancelUnfinishedUploads } from "./uploadThunks";
-export {
-  selectIsUploadsTabRequested,
-  uploadsTabOpened,
-  uploadsTabOpened as incomingShareShown,
-  selectIsUploadsTabRequested as selectHasIncomingShare,
-} from "./videoImportSlice";
+export { selectIsUploadsTabRequested, uploadsTabOpened } from "./videoImportSlice";
 
 const persistedUploads: PersistedSlice<UploadsState, UploadsState> = {
   version: 1,
