@@ -6,14 +6,11 @@ import { SettingsScreen } from "@/features/settings/views/SettingsScreen";
 import { UploadsScreen } from "@/features/uploads/views/UploadsScreen";
 
 import { TabBar } from "./TabBar";
-import type { ScreenProps, TabParamList } from "./types";
-import { usePendingNavigation } from "./usePendingNavigation";
+import type { TabParamList } from "./types";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-export function TabNavigator({ navigation }: ScreenProps<"Tabs">): ReactElement {
-  usePendingNavigation(navigation);
-
+export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Inbox" component={InboxScreen} />

@@ -1,9 +1,11 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
+import { expireSession, signIn } from "@/features/auth/state";
 import { createTestServices, type TestServices } from "@test/createTestServices";
 import { buildMessage } from "@test/factories/messages";
 import { buildPushPayload } from "@test/factories/push";
 import { renderSignedInApp } from "@test/renderApp";
+import { TEST_PASSWORD } from "@test/startTestStore";
 
 import { pressButton } from "./openMessageDetail";
 
@@ -30,6 +32,28 @@ it("puts the Inbox beneath the message, whichever tab was open", async () => {
   await pressButton("Back");
 
   expect(screen.getByRole("tab", { name: /Inbox/ })).toBeSelected();
+});
+
+it("opens a message that was tapped while signed out after sign-in", async () => {
+  const message = buildMessage();
+  const { store, services, user } = await renderSignedInApp({ messages: [message] });
+  await act(() => store.dispatch(expireSession()));
+  await tapNotification(services, message.id);
+
+  await act(() => store.dispatch(signIn({ email: user.email, password: TEST_PASSWORD })));
+
+  expect(await screen.findByText(message.body)).toBeVisible();
+});
+
+it("opens the message again when its tap revealed an expired session", async () => {
+  const message = buildMessage();
+  const { store, services, user } = await renderSignedInApp({ messages: [message] });
+  await tapNotification(services, message.id);
+  await act(() => store.dispatch(expireSession()));
+
+  await act(() => store.dispatch(signIn({ email: user.email, password: TEST_PASSWORD })));
+
+  expect(await screen.findByText(message.body)).toBeVisible();
 });
 
 it("explains that a deleted message is not available", async () => {

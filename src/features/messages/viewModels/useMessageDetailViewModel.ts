@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
 import { selectIsOnline } from "@/features/connectivity/state";
+import { messageClosed } from "@/features/push/state";
 import { useServices } from "@/hooks/useServices";
 import { ApiError } from "@/services/api/ApiError";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
@@ -56,6 +57,8 @@ export function useMessageDetailViewModel(messageId: string): MessageDetailViewM
       dispatch(markMessageRead(messageId));
     }
   }, [dispatch, isLoaded, messageId]);
+
+  useEffect(() => () => void dispatch(messageClosed(messageId)), [dispatch, messageId]);
 
   function getUnavailableReason(): UnavailableReason {
     if (requestStatus === "answered") {

@@ -13,6 +13,7 @@ export {
 export { loadPreferences, setEventTypeEnabled, setPushEnabled } from "./preferencesThunks";
 export { selectIsPushUnavailable } from "./pushSelectors";
 export {
+  messageClosed,
   pushReceived,
   selectPushPermission,
   selectTappedMessageId,

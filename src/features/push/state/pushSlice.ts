@@ -9,12 +9,15 @@ interface PushState {
   registrationStatus: "pending" | "registered" | "failed";
   /** Kept until the user is signed in and navigation has opened the message. */
   tappedMessageId: string | null;
+  /** The tapped message while it is on the screen. */
+  openedMessageId: string | null;
 }
 
 const initialState: PushState = {
   permission: "undetermined",
   registrationStatus: "pending",
   tappedMessageId: null,
+  openedMessageId: null,
 };
 
 export const pushSlice = createSlice({
@@ -34,16 +37,21 @@ export const pushSlice = createSlice({
       state.tappedMessageId = action.payload.messageId;
     },
     tappedMessageOpened(state) {
+      state.openedMessageId = state.tappedMessageId;
       state.tappedMessageId = null;
+    },
+    messageClosed(state, action: PayloadAction<string>) {
+      if (state.openedMessageId === action.payload) {
+        state.openedMessageId = null;
+      }
     },
   },
   extraReducers(builder) {
     builder.addCase(sessionEnded, (state, action) => {
       state.registrationStatus = "pending";
-      // A tap can be what reveals the expiry; its message then opens after sign-in.
-      if (action.payload.reason !== "expired") {
-        state.tappedMessageId = null;
-      }
+      // Loading a tapped message can be what reveals the expiry; it opens again after sign-in.
+      const isExpired = action.payload.reason === "expired";
+      state.tappedMessageId = isExpired ? (state.tappedMessageId ?? state.openedMessageId) : null;
     });
   },
   selectors: {
@@ -62,6 +70,7 @@ export const {
   registrationFailed,
   pushTapped,
   tappedMessageOpened,
+  messageClosed,
 } = pushSlice.actions;
 export const { selectPushPermission, selectRegistrationStatus, selectTappedMessageId } =
   pushSlice.selectors;
