@@ -2,6 +2,7 @@
 
 import io
 from dataclasses import dataclass
+from threading import BoundedSemaphore
 
 from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
 
@@ -10,6 +11,10 @@ MAX_MEGAPIXELS = 50
 PIXEL_LIMIT_REASON = f"exceeds the limit of {MAX_MEGAPIXELS} megapixels"
 # The EXIF orientations that swap width and height.
 TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
+
+# Bounds the server's memory: only JPEG decodes at a reduced scale, and a small PNG file of
+# MAX_MEGAPIXELS takes hundreds of megabytes.
+_inspection_semaphore = BoundedSemaphore(4)
 
 
 class InvalidImageError(ValueError):
@@ -28,7 +33,7 @@ class ImageInfo:
 def inspect_image(content: bytes) -> ImageInfo:
     """Check that content decodes within the limits, or raise InvalidImageError."""
     try:
-        with open_image(content) as image:
+        with _inspection_semaphore, open_image(content) as image:
             if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
                 raise Image.DecompressionBombError
             width, height = get_upright_size(image)
@@ -71,14 +76,17 @@ def _convert_to_opaque_8_bit(image: Image.Image) -> Image.Image:
         # convert() would clip a thermal camera's 16-bit values instead of scaling them.
         return image.point(lambda value: value / 256).convert("L")
     if image.has_transparency_data:
-        background = Image.new("RGBA", image.size, "white")
-        return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+        foreground = image if image.mode == "RGBA" else image.convert("RGBA")
+        background = Image.new("RGB", image.size, "white")
+        background.paste(foreground, mask=foreground)
+        return background
     return image if image.mode in ("RGB", "L", "CMYK") else image.convert("RGB")
 
 
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
     if not icc_profile:
-        return image.convert("RGB")
+        # convert() would copy an image that is already RGB.
+        return image if image.mode == "RGB" else image.convert("RGB")
     try:
         transform = ImageCms.buildTransform(
             io.BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, "RGB"

@@ -23,6 +23,10 @@ from watchpost.inbox.serializers.responses import MessageSerializer, RecipientSt
 
 logger = logging.getLogger(__name__)
 
+# Shared, because a new serializer copies its fields, which costs five times its work on a message.
+_message_serializer = MessageSerializer()
+_state_serializer = RecipientStateSerializer()
+
 
 class CloseCode(IntEnum):
     TRY_AGAIN_LATER = 1013
@@ -82,11 +86,11 @@ def _send_messages(frame_type: str, messages: Sequence[Message]) -> None:
     if not messages:
         return
     event = messages[0].event
-    states = camelize(RecipientStateSerializer(messages, many=True).data)
+    states = camelize([_state_serializer.to_representation(message) for message in messages])
     broadcast = {
         "type": "send.message",
         "frame_type": frame_type,
-        "template": dict(camelize(MessageSerializer(messages[0]).data)),
+        "template": camelize(_message_serializer.to_representation(messages[0])),
         "recipient_states": {state["userId"]: state for state in states},
         "texts": {language: _translate_texts(event, language) for language in Language.values},
     }

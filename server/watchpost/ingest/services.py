@@ -73,8 +73,9 @@ def append_event_images(*, event: Event, image_inputs: Sequence[ImageInput]) -> 
         event=event, image_inputs=image_inputs, first_index=event.images.count()
     ) as attachments:
         if attachments.images:
-            _save_images(event, attachments.images)
+            EventImage.objects.bulk_create(attachments.images)
             publish_event_updated(event=event)
+            enqueue_on_commit(render_event_images, str(event.id))
 
 
 def is_already_ingested(source: EventSource, event_input: EventInput) -> bool:
@@ -102,9 +103,11 @@ def _create_event(source: EventSource, event_input: EventInput) -> IngestResult:
         transaction.atomic(),
     ):
         event.save()
-        if attachments.images:
-            _save_images(event, attachments.images)
+        EventImage.objects.bulk_create(attachments.images)
         recipient_count = _notify_recipients(event)
+        # Commit hooks run in order, and rendering must not delay the WebSocket frame or the push.
+        if attachments.images:
+            enqueue_on_commit(render_event_images, str(event.id))
     return IngestResult(
         event=event,
         created=True,
@@ -137,11 +140,6 @@ def _build_event(source: EventSource, event_input: EventInput) -> Event:
         report_kind=event_input.report_kind or "",
         web_url=event_input.web_url,
     )
-
-
-def _save_images(event: Event, images: Sequence[EventImage]) -> None:
-    EventImage.objects.bulk_create(images)
-    enqueue_on_commit(render_event_images, str(event.id))
 
 
 def _notify_recipients(event: Event) -> int:

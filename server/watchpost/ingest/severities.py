@@ -20,5 +20,5 @@ DEFAULT_SEVERITIES = {
 
 def get_default_severity(source: EventSource, event_type: EventType) -> Severity:
     """Return the severity of an event that states none, honoring the source's overrides."""
-    override = SeverityOverride.objects.filter(source=source, event_type=event_type).first()
-    return Severity(override.severity) if override else DEFAULT_SEVERITIES[event_type]
+    overrides = SeverityOverride.objects.filter(source=source).values_list("event_type", "severity")
+    return Severity(dict(overrides).get(event_type, DEFAULT_SEVERITIES[event_type]))
