@@ -68,6 +68,7 @@ class Message(models.Model):
             models.Index(
                 name="message_unhandled",
                 fields=("user", *SORT_KEY),
+                include=("camera",),
                 condition=Q(is_unhandled=True),
             ),
             models.Index(
@@ -83,11 +84,13 @@ class Message(models.Model):
             models.Index(
                 name="message_type_unread",
                 fields=("user", "type", "severity", *SORT_KEY),
+                include=("camera", "is_unhandled"),
                 condition=Q(read_at=None),
             ),
             models.Index(
                 name="message_type_unhandled",
                 fields=("user", "type", "severity", *SORT_KEY),
+                include=("camera",),
                 condition=Q(is_unhandled=True),
             ),
         )

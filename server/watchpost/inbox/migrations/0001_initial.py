@@ -112,7 +112,8 @@ class Migration(migrations.Migration):
                     models.Index(
                         condition=models.Q(("is_unhandled", True)),
                         fields=["user", "occurred_at", "id"],
-                        name="message_unhandled",
+                        include=("camera",),
+                name="message_unhandled",
                     ),
                     models.Index(
                         fields=["camera", "user", "occurred_at", "id"],
@@ -127,12 +128,14 @@ class Migration(migrations.Migration):
                     models.Index(
                         condition=models.Q(("read_at", None)),
                         fields=["user", "type", "severity", "occurred_at", "id"],
-                        name="message_type_unread",
+                        include=("camera", "is_unhandled"),
+                name="message_type_unread",
                     ),
                     models.Index(
                         condition=models.Q(("is_unhandled", True)),
                         fields=["user", "type", "severity", "occurred_at", "id"],
-                        name="message_type_unhandled",
+                        include=("camera",),
+                name="message_type_unhandled",
                     ),
                 ],
                 "constraints": [
