@@ -46,7 +46,7 @@ export function startPush(context: FeatureContext): Unsubscribe {
 
   function handleNotification(payload: PushPayload): void {
     const authStatus = selectAuthStatus(getState());
-    if (authStatus === "signedIn") {
+    if (authStatus === "signedIn" && selectIsAppActive(getState())) {
       dispatch(pushReceived(payload));
     } else if (authStatus === "signedOut") {
       // The gateway still held this push for the user who has signed out.
