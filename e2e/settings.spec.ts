@@ -37,7 +37,7 @@ test("acceptance check 11: every screen is German and dark", async ({ phone, pag
   await chooseGermanAndDark(phone);
 
   await phone.openTab("Inbox");
-  await expectDarkScreen(page, /eingang/i);
+  await expectDarkScreen(page, "Posteingang");
   await pressButton(/Person ohne/);
   await expectDarkScreen(page, /Person ohne/);
   await pressButton("Zurück");
@@ -45,7 +45,7 @@ test("acceptance check 11: every screen is German and dark", async ({ phone, pag
   await expectDarkScreen(page, "Noch keine Uploads");
   await phone.openTab("Settings");
   await expectDarkScreen(page, "Einstellungen");
-  await pressButton(/12 von 12/);
+  await pressButton("Benachrichtigungen anpassen");
   await expectDarkScreen(page, "Verhalten");
   await pressButton("Zurück");
   await pressButton(/^Konto:/);
@@ -64,7 +64,7 @@ test("language and appearance chosen offline survive a relaunch", async ({ phone
 
   await phone.launchApp();
 
-  await expectDarkScreen(page, /eingang/i);
+  await expectDarkScreen(page, "Posteingang");
 });
 
 test("language and appearance follow the account to another phone", async ({
@@ -77,7 +77,7 @@ test("language and appearance follow the account to another phone", async ({
 
   await secondPhone.signIn(site.operator);
 
-  await expectDarkScreen(secondPhone.page, /eingang/i);
+  await expectDarkScreen(secondPhone.page, "Posteingang");
 });
 
 test("a test notification reaches the phone", async ({ phone, page, site }) => {

@@ -8,11 +8,12 @@ export const createStyles = defineStyles(({ colors, spacing, radius, size }) => 
     justifyContent: "center",
     marginTop: -spacing.sm,
   },
+  version: { paddingHorizontal: spacing.xs },
   separator: { width: 2, height: 2, borderRadius: radius.full, backgroundColor: colors.textMuted },
   link: {
     minWidth: size.touchTarget,
     minHeight: size.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     alignItems: "center",
     justifyContent: "center",
   },

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ListRow";
 import { ScrollScreen } from "@/components/Screen";
 import { StackHeader } from "@/components/StackHeader";
 import { useNotificationSettingsViewModel } from "@/features/settings/viewModels/useNotificationSettingsViewModel";
+import { useIsCompactLayout } from "@/hooks/useIsCompactLayout";
 
 import { EventTypeSwitches } from "./EventTypeSwitches";
 import { OfflineBanner } from "./OfflineBanner";
@@ -14,6 +15,7 @@ import { PermissionBanner } from "./PermissionBanner";
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation("settings");
+  const isCompact = useIsCompactLayout();
   const { push, isOnline, snoozeCount, isSendingTest, sendTestNotification, openSnoozedCameras } =
     useNotificationSettingsViewModel();
 
@@ -41,7 +43,8 @@ export function NotificationSettingsScreen(): ReactElement {
         <ListRow
           icon="bell-sleep"
           title={t("snoozes.title")}
-          subtitle={t("snoozes.subtitle")}
+          // A compact row puts its value below the title, where the subtitle would run into it.
+          subtitle={isCompact ? undefined : t("snoozes.subtitle")}
           value={snoozeCount > 0 ? String(snoozeCount) : t("snoozes.none")}
           hasChevron
           onPress={openSnoozedCameras}

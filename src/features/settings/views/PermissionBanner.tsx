@@ -5,7 +5,7 @@ import { Banner } from "@/components/Banner";
 import { usePermissionBannerViewModel } from "@/features/settings/viewModels/usePermissionBannerViewModel";
 
 export function PermissionBanner(): ReactElement | null {
-  const { t } = useTranslation("settings", { keyPrefix: "permission" });
+  const { t } = useTranslation(["settings", "common"]);
   const { permission, requestPermission, openSystemSettings } = usePermissionBannerViewModel();
   if (permission === "granted") {
     return null;
@@ -14,14 +14,14 @@ export function PermissionBanner(): ReactElement | null {
   // After a denial the system shows no prompt; before the first prompt iOS shows no setting.
   const action =
     permission === "denied"
-      ? { label: t("openSettings"), onPress: openSystemSettings }
-      : { label: t("allow"), onPress: requestPermission };
+      ? { label: t("common:openSettings"), onPress: openSystemSettings }
+      : { label: t("permission.allow"), onPress: requestPermission };
   return (
     <Banner
       icon="bell-off-outline"
       tone="warning"
-      title={t("title")}
-      message={t("text")}
+      title={t("permission.title")}
+      message={t("permission.text")}
       action={action}
     />
   );

@@ -23,7 +23,7 @@ export function SettingsFooter({ appVersion, legalLinks }: SettingsFooterProps):
 
   return (
     <View style={styles.footer}>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.version}>
         {t("version", { version: appVersion })}
       </Text>
       {links.map(({ label, onPress }) => (
