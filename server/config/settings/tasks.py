@@ -15,14 +15,15 @@ CELERY_TASK_ROUTES = {
 CELERY_TASK_IGNORE_RESULT = True
 # Without this, every new thread builds a result backend of its own to enqueue a task.
 CELERY_RESULT_BACKEND_THREAD_SAFE = True
-# Tasks are idempotent, so the broker may deliver the task of a killed worker again.
-CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # Workers log through LOGGING, which redacts secrets.
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {
+    # If True, a Celery 5.7 worker exits when it loses Redis while a task is unacknowledged. With
+    # False, a killed worker's tasks are lost, but the outboxes repeat pushes and file deletions.
+    "ack_emulation": False,
     "max_retries": 0,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": 5,
