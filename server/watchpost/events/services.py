@@ -1,3 +1,5 @@
+import errno
+import logging
 from collections.abc import Iterable
 from datetime import timedelta
 from threading import BoundedSemaphore
@@ -14,6 +16,8 @@ from watchpost.events.models import Event, EventImage, Severity
 from watchpost.events.renditions import Box, Rendition
 from watchpost.events.signals import expired_events_deleted
 from watchpost.sites.models import Site
+
+logger = logging.getLogger(__name__)
 
 OUTLINE_COLORS: dict[str, str] = {
     Severity.CRITICAL: "#FF4D61",
@@ -93,7 +97,12 @@ def _read_stored_rendition(image: EventImage, rendition: Rendition) -> bytes | N
 def _create_rendition(image: EventImage, rendition: Rendition) -> bytes:
     """Render without a lock: each caller writes its own file, and the first to finish keeps it."""
     jpeg = _render_image(image, rendition)
-    file_name = _save_file(jpeg, directory="renditions", extension="jpg")
+    try:
+        file_name = _save_file(jpeg, directory="renditions", extension="jpg")
+    except OSError as error:
+        # A full disk must not hide an image whose original is readable.
+        logger.error("rendition=%s of image_id=%s was not stored: %s", rendition, image.id, error)
+        return jpeg
     field_name = rendition.value
     unchanged_row = EventImage.objects.filter(
         id=image.id, **{field_name: getattr(image, field_name).name or ""}
@@ -129,4 +138,10 @@ def _read_file(file_name: str) -> bytes:
 def _save_file(content: bytes, *, directory: str, extension: str) -> str:
     key = uuid4().hex
     file_name = f"images/{directory}/{key[:2]}/{key}.{extension}"
-    return default_storage.save(file_name, ContentFile(content))
+    try:
+        return default_storage.save(file_name, ContentFile(content))
+    except OSError as error:
+        if error.errno in {errno.ENOSPC, errno.EDQUOT}:
+            # FileSystemStorage leaves the truncated file behind.
+            default_storage.delete(file_name)
+        raise

@@ -5,6 +5,8 @@ from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import asdict, dataclass, field
 
+from django.db import OperationalError
+
 from watchpost.core.database import release_connection
 from watchpost.events.imaging import InvalidImageError, inspect_image
 from watchpost.events.models import Event, EventImage
@@ -26,7 +28,7 @@ class Attachments:
 def store_attachments(
     *, event: Event, image_inputs: Sequence[ImageInput], first_index: int = 0
 ) -> Iterator[Attachments]:
-    """Store the valid images of event, and delete their files again if the block raises."""
+    """Store the valid images of event, and delete their files if the block is rolled back."""
     attachments = Attachments()
     free_slot_count = MAX_IMAGE_COUNT - first_index
     for image_input in image_inputs[:free_slot_count]:
@@ -45,6 +47,9 @@ def store_attachments(
 
     try:
         yield attachments
+    except OperationalError:
+        # The connection may have been lost after a successful COMMIT, whose rows need the files.
+        raise
     except Exception:
         delete_image_files(attachments.images)
         raise

@@ -7,6 +7,7 @@ from functools import partial
 from urllib.parse import urljoin
 
 from django.conf import settings
+from django.db import OperationalError
 from django.templatetags.static import static
 from django.utils import translation
 from django.utils.translation import gettext
@@ -82,6 +83,9 @@ def _prepare_image_urls(event: Event) -> list[str]:
         return []
     try:
         ensure_rendition(image=images[0], rendition=Rendition.PREVIEW)
+    except OperationalError as error:
+        # The image is intact, so its URL renders it on demand.
+        logger.warning("The preview of event_id=%s was not recorded: %s", event.id, error)
     except Exception:
         # Whatever the decoder or the storage raises, the alert's text must be sent.
         logger.exception("event_id=%s is pushed without an image", event.id)

@@ -45,6 +45,12 @@ def test_rendition_that_the_storage_lost_is_rendered_again(client, image):
     assert client.get(build_image_url(image.id, Rendition.FULL)).status_code == 200
 
 
+def test_rendition_that_cannot_be_stored_is_still_served(client, image, media_root):
+    (media_root / "images").write_text("A file where the storage expects its directory.")
+
+    assert client.get(build_image_url(image.id, Rendition.FULL)).status_code == 200
+
+
 def test_only_the_client_may_cache_an_image(client, image):
     response = client.get(build_image_url(image.id, Rendition.PREVIEW))
 

@@ -2,7 +2,7 @@ import struct
 import zlib
 
 import pytest
-from django.db import DataError
+from django.db import DataError, OperationalError, connection
 from PIL import Image
 
 from watchpost.events.models import Event, EventType
@@ -96,6 +96,22 @@ def test_failed_transaction_leaves_no_file(source, media_root):
         ingest_files(source, [build_jpeg()], title="x" * 1000)
 
     assert list_stored_originals(media_root) == []
+
+
+@pytest.mark.django_db(transaction=True)
+def test_connection_loss_after_the_commit_keeps_the_file(source, monkeypatch):
+    commit = connection.commit
+
+    def commit_and_lose_connection():
+        commit()
+        raise OperationalError("server closed the connection unexpectedly")
+
+    with monkeypatch.context() as patch:
+        patch.setattr(connection, "commit", commit_and_lose_connection)
+        with pytest.raises(OperationalError):
+            ingest_files(source, [build_jpeg()])
+
+    assert Event.objects.get().images.get().original.size == len(build_jpeg())
 
 
 @pytest.mark.django_db(transaction=True)

@@ -1,5 +1,7 @@
 from io import BytesIO
 
+import pytest
+from django.db import OperationalError, connection
 from PIL import Image
 
 from watchpost.events.tests.factories import EventFactory, EventImageFactory
@@ -76,6 +78,23 @@ def test_text_is_sent_when_the_image_cannot_be_rendered(backend, device, site, p
     publish_event(image.event)
 
     assert backend.notifications[0].payload["imageUrls"] == []
+
+
+@pytest.mark.django_db(transaction=True)
+def test_image_is_sent_when_the_connection_is_lost_after_rendering(
+    backend, device, site, publish_event
+):
+    def fail_image_update(execute, sql, *arguments):
+        if sql.startswith('UPDATE "events_eventimage"'):
+            raise OperationalError("server closed the connection unexpectedly")
+        return execute(sql, *arguments)
+
+    image = EventImageFactory(event__site=site)
+
+    with connection.execute_wrapper(fail_image_update):
+        publish_event(image.event)
+
+    assert len(backend.notifications[0].payload["imageUrls"]) == 1
 
 
 def test_badge_is_the_users_unread_count(backend, device, user, publish_event):
