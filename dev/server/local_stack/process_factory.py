@@ -1,4 +1,4 @@
-"""The commands of the stack's processes."""
+"""The commands of the stack's processes, which follow docs/deployment.md."""
 
 import sys
 from dataclasses import dataclass
@@ -42,14 +42,18 @@ class ProcessFactory:
             f"--queues={queue_name}",
             "--pool=threads",
             f"--concurrency={THREAD_COUNT_BY_QUEUE[queue_name]}",
-            "--without-mingle",
-            "--without-gossip",
             "--loglevel=INFO",
         ]
         return self._create_process(name, command, f"{name}@localhost ready.")
 
     def create_beat(self, schedule_path: Path) -> Process:
-        command = ["celery", "--app=config", "beat", f"--schedule={schedule_path}", "--loglevel=INFO"]
+        command = [
+            "celery",
+            "--app=config",
+            "beat",
+            f"--schedule={schedule_path}",
+            "--loglevel=INFO",
+        ]
         return self._create_process("beat", command, "beat: Starting...")
 
     def _create_process(

@@ -5,7 +5,8 @@ import random
 import signal
 import socket
 import subprocess
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from pathlib import Path
 from typing import Self
@@ -72,6 +73,10 @@ class Process:
         return self._popen.pid
 
     @property
+    def is_running(self) -> bool:
+        return self._popen is not None and self._popen.poll() is None
+
+    @property
     def url(self) -> str:
         return f"http://{LOOPBACK_HOST}:{self.port}"
 
@@ -80,9 +85,8 @@ class Process:
         self.wait_until_ready()
 
     def spawn(self) -> None:
-        """Start the command, unless it is running, without waiting for it."""
-        if self._popen is not None:
-            return
+        """Start the command without waiting until it is ready."""
+        assert self._popen is None, f"{self.log_path.stem} is already started"
         with self.log_path.open("ab") as log_file:
             self._log_start_offset = log_file.tell()
             self._popen = subprocess.Popen(  # noqa: S603 (the commands are fixed in the source)
@@ -98,26 +102,44 @@ class Process:
     def wait_until_ready(self) -> None:
         wait_until(self._is_ready, f"the process with log_path={self.log_path} is ready")
 
-    def send_signal(self, signal_number: signal.Signals) -> None:
-        """Send signal_number to the process and its children."""
-        os.killpg(self.pid, signal_number)
-
     def kill(self) -> None:
         """Send SIGKILL to the process and its children, if it is running."""
         if self._popen is None:
             return
-        self.send_signal(signal.SIGKILL)
+        os.killpg(self.pid, signal.SIGKILL)
         self._popen.communicate()
         self._popen = None
         if port := self.port:
             wait_until(lambda: not _is_port_in_use(port), f"port={port} is released")
+
+    def kill_and_restart(self) -> None:
+        self.kill()
+        self.start()
+
+    @contextmanager
+    def keep_stopped(self) -> Iterator[None]:
+        """Kill the process, and start it again after the block."""
+        self.kill()
+        try:
+            yield
+        finally:
+            self.start()
+
+    @contextmanager
+    def keep_suspended(self) -> Iterator[None]:
+        """Suspend the process, but not its children. Its connections stay open and unanswered."""
+        os.kill(self.pid, signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            os.kill(self.pid, signal.SIGCONT)
 
     def read_log(self) -> str:
         """Return the output since the last start."""
         return self.log_path.read_bytes()[self._log_start_offset :].decode(errors="replace")
 
     def _is_ready(self) -> bool:
-        if self._popen is None or self._popen.poll() is not None:
+        if not self.is_running:
             raise RuntimeError(f"{self.log_path.stem} exited during startup:\n{self.read_log()}")
         is_listening = self.port is None or _is_port_in_use(self.port)
         return is_listening and self.ready_text in self.read_log()

@@ -35,9 +35,12 @@ class PushGateway:
 
     delay_seconds: float = 0
     status_code: int = HTTPStatus.OK
+    # Includes the requests that have no response yet, which pushes does not.
+    request_count: int = 0
     pushes: list[ReceivedPush] = field(default_factory=list, repr=False)
 
     async def handle_request(self, request: Request) -> Response:
+        self.request_count += 1
         await asyncio.sleep(self.delay_seconds)
         push_token, payload = _parse_request(request)
         push = ReceivedPush(push_token, payload, self.status_code, time.perf_counter())
