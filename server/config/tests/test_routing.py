@@ -1,18 +1,8 @@
-import httpx
 import pytest
-
-from config.asgi import application
 
 MIB = 1024**2
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-@pytest.fixture
-async def asgi_client():
-    transport = httpx.ASGITransport(application)
-    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
-        yield client
 
 
 class ChunkedBody:
