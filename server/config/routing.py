@@ -8,6 +8,7 @@ from django.conf import settings
 from django.urls import path, re_path
 
 from watchpost.core.asgi import BodyLimitMiddleware
+from watchpost.core.media_types import MediaTypeMiddleware
 from watchpost.inbox.consumers import InboxConsumer
 from watchpost.uploads.asgi import PART_PATH_PATTERN, PartStreamingMiddleware
 
@@ -17,7 +18,7 @@ EVENT_BODY_LIMIT_BYTES = 64 * 1024**2
 
 def create_router(django_application: Any) -> ProtocolTypeRouter:
     http_application = BodyLimitMiddleware(
-        PartStreamingMiddleware(django_application),
+        MediaTypeMiddleware(PartStreamingMiddleware(django_application)),
         default_limit_bytes=DEFAULT_BODY_LIMIT_BYTES,
         limit_bytes_by_path_pattern={
             "/events": EVENT_BODY_LIMIT_BYTES,

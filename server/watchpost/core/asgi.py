@@ -79,14 +79,23 @@ class _LimitedConnection:
 
 
 async def _send_refusal(send: ASGISendCallable, limit_bytes: int) -> None:
-    error = build_client_error(
+    await send_client_error(
+        send,
+        status=HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
         code="request_too_large",
         detail=f"The request body exceeds {limit_bytes / 1024**2:g} MiB ({limit_bytes} bytes).",
     )
+
+
+async def send_client_error(
+    send: ASGISendCallable, *, status: HTTPStatus, code: str, detail: str
+) -> None:
+    """Send a whole response in the API's error format."""
+    error = build_client_error(code=code, detail=detail)
     await send(
         {
             "type": "http.response.start",
-            "status": HTTPStatus.REQUEST_ENTITY_TOO_LARGE.value,
+            "status": status.value,
             "headers": [(b"content-type", b"application/json")],
             "trailers": False,
         }
