@@ -135,5 +135,8 @@ LOGGING = {
         "django": {"handlers": []},
         # httpx logs every request URL at INFO, and an APNs URL contains the push token.
         "httpx": {"level": "WARNING"},
+        # At DEBUG, hpack logs the push gateways' request headers and botocore logs signatures.
+        "hpack": {"level": "WARNING"},
+        "botocore": {"level": "WARNING"},
     },
 }
