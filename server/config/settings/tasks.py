@@ -22,7 +22,7 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     # If True, a Celery 5.7 worker exits when it loses Redis while a task is unacknowledged. With
-    # False, a killed worker's tasks are lost, but the outboxes repeat pushes and file deletions.
+    # False, a killed worker's tasks are lost, but the outboxes repeat pushes, mail and deletions.
     "ack_emulation": False,
     "max_retries": 0,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
@@ -45,6 +45,11 @@ CELERY_BEAT_SCHEDULE = {
         "task": "watchpost.push.tasks.enqueue_due_deliveries",
         "schedule": timedelta(seconds=10),
         # Runs that queue up while no worker is available are redundant.
+        "options": {"expires": 60},
+    },
+    "watchpost.accounts.tasks.enqueue_due_mails": {
+        "task": "watchpost.accounts.tasks.enqueue_due_mails",
+        "schedule": timedelta(seconds=30),
         "options": {"expires": 60},
     },
     **{name: {"task": name, "schedule": crontab(minute=0)} for name in _HOURLY_TASKS},

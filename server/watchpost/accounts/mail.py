@@ -1,4 +1,5 @@
 from urllib.parse import urljoin
+from uuid import UUID
 
 from django.conf import settings
 from django.contrib.auth.tokens import default_token_generator
@@ -40,7 +41,10 @@ def send_action_mail(
 # These mails omit user.name: anyone can sign up with another person's address and any name.
 
 
-def send_confirmation_mail(user: User) -> None:
+def send_confirmation_mail(user_id: UUID) -> None:
+    user = User.objects.filter(id=user_id, email_confirmed_at=None).first()
+    if user is None:
+        return
     with translation.override(user.get_language()):
         send_action_mail(
             recipient=user.email,
@@ -52,7 +56,10 @@ def send_confirmation_mail(user: User) -> None:
         )
 
 
-def send_password_reset_mail(user: User) -> None:
+def send_password_reset_mail(user_id: UUID) -> None:
+    user = User.objects.filter(id=user_id).first()
+    if user is None:
+        return
     token = default_token_generator.make_token(user)
     with translation.override(user.get_language()):
         send_action_mail(

@@ -150,3 +150,25 @@ class ThrottleCounter(models.Model):
 
     def __str__(self) -> str:
         return self.key
+
+
+class PendingMailQuerySet(models.QuerySet["PendingMail"]):
+    def filter_due(self) -> Self:
+        return self.filter(next_attempt_at__lte=timezone.now())
+
+
+class PendingMail(models.Model):
+    """A row of the transactional outbox: a mail that the mail server has not accepted yet.
+
+    It stores the call that sends the mail and not its text, so the table contains no valid link.
+    """
+
+    function_path = models.CharField(max_length=200)
+    object_id = models.UUIDField()
+    attempt_count = models.PositiveIntegerField(default=0)
+    next_attempt_at = models.DateTimeField(default=timezone.now)
+
+    objects = PendingMailQuerySet.as_manager()
+
+    def __str__(self) -> str:
+        return f"{self.function_path}({self.object_id})"

@@ -4,10 +4,11 @@ from django.contrib.auth import authenticate
 from django.db import IntegrityError, transaction
 from django.utils import timezone
 
-from watchpost.accounts import tasks
 from watchpost.accounts.deletion import lock_and_delete
 from watchpost.accounts.errors import EmailInUseError, InvalidCredentialsError
+from watchpost.accounts.mail import send_confirmation_mail, send_password_reset_mail
 from watchpost.accounts.models import AuthSession, User, get_session_expiry
+from watchpost.accounts.tasks import enqueue_mail
 from watchpost.accounts.throttling import (
     clear_failed_sign_ins,
     throttle_password_check,
@@ -15,7 +16,6 @@ from watchpost.accounts.throttling import (
     throttle_sign_up,
 )
 from watchpost.accounts.tokens import TokenPair, get_session_for_refresh_token, issue_tokens
-from watchpost.core.tasks import enqueue_on_commit
 
 
 @dataclass(frozen=True)
@@ -41,7 +41,7 @@ def sign_up(*, name: str, email: str, password: str, client: Client) -> AuthResu
             )
         except IntegrityError as error:
             raise EmailInUseError from error
-        enqueue_on_commit(tasks.send_confirmation_mail, str(user.id))
+        enqueue_mail(send_confirmation_mail, user.id)
         return _start_session(user, client)
 
 
@@ -95,7 +95,7 @@ def request_password_reset(*, email: str, client: Client) -> None:
     """Mail a reset link when email belongs to an active account."""
     throttle_password_reset(client_address=client.address, email=email)
     if user := User.objects.filter(email=email, is_active=True).first():
-        enqueue_on_commit(tasks.send_password_reset_mail, str(user.id))
+        enqueue_mail(send_password_reset_mail, user.id)
 
 
 @transaction.atomic

@@ -1,25 +1,30 @@
+from uuid import UUID
+
 from celery import shared_task
 from django.contrib.sessions.backends.db import SessionStore
 from django.utils import timezone
 
-from watchpost.accounts import mail
-from watchpost.accounts.models import AuthSession, User
+from watchpost.accounts import outbox
+from watchpost.accounts.models import AuthSession
 from watchpost.accounts.throttling import delete_expired_throttle_counters
-
-# SMTPException is an OSError. Ten retries with jitter span half an hour on average.
-mail_task = shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=10)
+from watchpost.core.tasks import enqueue_on_commit
 
 
-@mail_task
-def send_confirmation_mail(user_id: str) -> None:
-    if user := User.objects.filter(id=user_id, email_confirmed_at=None).first():
-        mail.send_confirmation_mail(user)
+def enqueue_mail(send_mail: outbox.SendMail, object_id: UUID) -> None:
+    """Have a worker call send_mail(object_id) after the commit, and repeat it after a failure."""
+    pending_mail = outbox.create_pending_mail(send_mail, object_id)
+    enqueue_on_commit(send_pending_mail, pending_mail.id)
 
 
-@mail_task
-def send_password_reset_mail(user_id: str) -> None:
-    if user := User.objects.filter(id=user_id).first():
-        mail.send_password_reset_mail(user)
+@shared_task
+def send_pending_mail(mail_id: int) -> None:
+    outbox.send_due_mail(mail_id)
+
+
+@shared_task
+def enqueue_due_mails() -> None:
+    for mail_id in outbox.get_due_mail_ids():
+        enqueue_on_commit(send_pending_mail, mail_id)
 
 
 @shared_task

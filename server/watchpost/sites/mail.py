@@ -1,4 +1,6 @@
-from django.utils import translation
+from uuid import UUID
+
+from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from watchpost.accounts.links import build_signed_link
@@ -6,7 +8,12 @@ from watchpost.accounts.mail import send_action_mail
 from watchpost.sites.models import Invitation
 
 
-def send_invitation_mail(invitation: Invitation) -> None:
+def send_invitation_mail(invitation_id: UUID) -> None:
+    """Send the invitation and set its sent_at, unless it is already sent or deleted."""
+    unsent_invitations = Invitation.objects.filter(id=invitation_id, sent_at=None)
+    invitation = unsent_invitations.first()
+    if invitation is None:
+        return
     placeholders = {"site": invitation.site.name}
     with translation.override(invitation.get_invitee().get_language()):
         paragraph = _(
@@ -23,3 +30,4 @@ def send_invitation_mail(invitation: Invitation) -> None:
                 "If you were not expecting it, you can ignore this e-mail."
             ),
         )
+    unsent_invitations.update(sent_at=timezone.now())

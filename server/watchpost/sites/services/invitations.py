@@ -5,9 +5,9 @@ from django.utils import timezone
 
 from watchpost.accounts.models import User
 from watchpost.accounts.services import reset_password
-from watchpost.core.tasks import enqueue_on_commit
+from watchpost.accounts.tasks import enqueue_mail
+from watchpost.sites.mail import send_invitation_mail
 from watchpost.sites.models import Invitation, Membership, get_invitation_expiry
-from watchpost.sites.tasks import send_invitation_mail
 
 
 @transaction.atomic
@@ -16,7 +16,7 @@ def send_invitation(invitation: Invitation) -> None:
     invitation.sent_at = None
     invitation.expires_at = get_invitation_expiry()
     invitation.save()
-    enqueue_on_commit(send_invitation_mail, str(invitation.id))
+    enqueue_mail(send_invitation_mail, invitation.id)
 
 
 @transaction.atomic

@@ -6,9 +6,9 @@ from watchpost.accounts.models import User
 from watchpost.accounts.tests.factories import UserFactory
 from watchpost.accounts.tests.mailbox import get_latest_html, get_latest_link
 from watchpost.accounts.tests.requests import post_sign_in, post_sign_up
+from watchpost.sites.mail import send_invitation_mail
 from watchpost.sites.models import Invitation, Membership
 from watchpost.sites.services import send_invitation
-from watchpost.sites.tasks import send_invitation_mail
 from watchpost.sites.tests.factories import InvitationFactory
 
 pytestmark = pytest.mark.django_db
@@ -55,10 +55,10 @@ def test_site_name_stays_text_in_the_page(client, invite_member):
     assertNotContains(client.get(invite_member(site__name="<b>R&D</b>")), "<b>")
 
 
-def test_redelivered_task_sends_no_second_mail(invite_member, mailoutbox):
+def test_repeated_attempt_sends_no_second_mail(invite_member, mailoutbox):
     invite_member()
 
-    send_invitation_mail(str(Invitation.objects.get().id))
+    send_invitation_mail(Invitation.objects.get().id)
 
     assert len(mailoutbox) == 1
 
