@@ -1,11 +1,13 @@
 import type { RootState } from "@/store/types";
 
 import { isFilterEmpty } from "./messageFilter";
+import { countEntriesThrough } from "./messageIndex";
 import {
   selectFilter,
   selectListSource,
   selectNextPageStatus,
   selectPageBoundary,
+  selectScrollAnchor,
 } from "./messageListSlice";
 import {
   selectConnectionStatus,
@@ -14,6 +16,8 @@ import {
   selectUnreadCount,
 } from "./messageSelectors";
 import { selectPendingChanges } from "./pendingChangesSlice";
+
+const PREFETCH_ROW_COUNT = 20;
 
 /** What follows the last row. "cacheEnd" means that the server may have older messages. */
 export type ListEnd = "none" | "nextPage" | "nextPageFailed" | "cacheEnd";
@@ -35,6 +39,17 @@ function selectHasNextPage(state: RootState): boolean {
   return (
     selectPageBoundary(state) !== null && !(selectFilter(state).isUnreadOnly && isEverythingRead)
   );
+}
+
+/** Whether few rows remain below the screen, after scrolling or after rows have left the filter. */
+export function selectNeedsNextPage(state: RootState): boolean {
+  if (!selectHasNextPage(state) || selectNextPageStatus(state) !== "idle") {
+    return false;
+  }
+  const entries = selectListEntries(state);
+  const anchor = selectScrollAnchor(state);
+  const passedCount = anchor ? countEntriesThrough(entries, anchor) : 0;
+  return entries.length - passedCount < PREFETCH_ROW_COUNT;
 }
 
 export function selectListEnd(state: RootState): ListEnd {

@@ -11,8 +11,8 @@ import {
   refreshFailed,
   refreshStarted,
   scrollAnchorChanged,
-  selectFilter,
   selectPageBoundary,
+  selectScrollAnchor,
 } from "./messageListSlice";
 import { selectCanRequest, selectRevision } from "./messageSelectors";
 import { sendPendingChanges } from "./sendPendingChanges";
@@ -77,8 +77,9 @@ export function refreshMessages(): AppThunk<Promise<void>> {
       }
     } catch (error) {
       reportUnexpectedError(crashReporter, error);
-      if (isCurrent()) {
-        dispatch(refreshFailed(refreshId));
+      const isLatest = refreshId === getState().messageList.startedRefreshId;
+      if (isCurrent() && isLatest) {
+        dispatch(refreshFailed());
       }
     }
   };
@@ -98,13 +99,11 @@ export function loadNextPage(): AppThunk<Promise<void>> {
       return null;
     });
 
+    // A refresh or a filter change replaces the boundary that this page continues.
     if (selectPageBoundary(getState()) === start) {
       dispatch(
         page ? nextPageLoaded({ ...page, filter, start, requestRevision }) : nextPageFailed(),
       );
-    } else if (selectFilter(getState()) === filter) {
-      // A refresh replaced the boundary, and the user is still waiting at the end of the list.
-      await dispatch(loadNextPage());
     }
   };
 }
@@ -112,7 +111,7 @@ export function loadNextPage(): AppThunk<Promise<void>> {
 /** Dispatches only when anchor differs, because the list calls this on every scroll event. */
 export function setScrollAnchor(anchor: IndexEntry | null): AppThunk {
   return (dispatch, getState) => {
-    if (anchor?.id !== getState().messageList.scrollAnchor?.id) {
+    if (anchor?.id !== selectScrollAnchor(getState())?.id) {
       dispatch(scrollAnchorChanged(anchor));
     }
   };

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { sessionEnded } from "@/features/auth/state";
-import { networkTypeChanged } from "@/features/connectivity/state";
+import { appActivityChanged, networkTypeChanged } from "@/features/connectivity/state";
 import type { MessageFilter } from "@/services/api/messagesApi";
 
 import { nextPageLoaded, type PageBoundary, refreshSucceeded } from "./actions";
@@ -21,7 +21,7 @@ interface MessageListState {
   /** The response of a refresh with this id or a lower one is discarded. */
   settledRefreshId: number;
   hasRefreshFailed: boolean;
-  /** The last row on screen while the list is scrolled. A refresh reloads the list down to it. */
+  /** The last row on screen while the list is scrolled. */
   scrollAnchor: IndexEntry | null;
 }
 
@@ -58,9 +58,9 @@ export const messageListSlice = createSlice({
     refreshStarted(state) {
       state.startedRefreshId += 1;
     },
-    refreshFailed(state, { payload: refreshId }: PayloadAction<number>) {
+    refreshFailed(state) {
       switchToCache(state);
-      state.settledRefreshId = refreshId;
+      state.settledRefreshId = state.startedRefreshId;
       state.hasRefreshFailed = true;
     },
     nextPageStarted(state) {
@@ -90,6 +90,10 @@ export const messageListSlice = createSlice({
           switchToCache(state);
         }
       })
+      .addCase(appActivityChanged, (state) => {
+        // The system aborts the requests of a suspended app.
+        state.hasRefreshFailed = false;
+      })
       .addCase(sessionEnded, ({ startedRefreshId }) => ({
         ...initialState,
         startedRefreshId,
@@ -100,6 +104,7 @@ export const messageListSlice = createSlice({
     selectListSource: (state) => state.source,
     selectPageBoundary: (state) => state.boundary,
     selectNextPageStatus: (state) => state.nextPageStatus,
+    selectScrollAnchor: (state) => state.scrollAnchor,
     selectIsRefreshing: (state) => state.startedRefreshId > state.settledRefreshId,
     selectHasRefreshFailed: (state) => state.hasRefreshFailed,
   },
@@ -120,4 +125,5 @@ export const {
   selectListSource,
   selectNextPageStatus,
   selectPageBoundary,
+  selectScrollAnchor,
 } = messageListSlice.selectors;

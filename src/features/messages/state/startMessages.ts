@@ -4,7 +4,8 @@ import type { Unsubscribe } from "@/services/Unsubscribe";
 import type { AppThunk, FeatureContext } from "@/store/types";
 
 import { changeConfirmed } from "./actions";
-import { refreshMessages } from "./listThunks";
+import { selectNeedsNextPage } from "./listStatusSelectors";
+import { loadNextPage, refreshMessages } from "./listThunks";
 import { filterChanged, selectIsRefreshing } from "./messageListSlice";
 import { selectConnectionStatus, selectIsSyncEnabled, selectMessageById } from "./messageSelectors";
 import { selectHasSummaryFailed, selectIsLive } from "./messageSyncSlice";
@@ -33,6 +34,11 @@ export function startMessages(context: FeatureContext): Unsubscribe {
   const { dispatch, getState, startListening, services } = context;
 
   startListening({ actionCreator: filterChanged, effect: () => dispatch(refreshMessages()) });
+
+  startListening({
+    predicate: (_action, state) => selectNeedsNextPage(state),
+    effect: () => dispatch(loadNextPage()),
+  });
 
   startListening({
     actionCreator: pushReceived,

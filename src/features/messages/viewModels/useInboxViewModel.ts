@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { syncInbox } from "@/features/messages/state";
 import { selectIsPushUnavailable } from "@/features/push/state";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-import { syncInbox } from "@/features/messages/state";
 import { type InboxFilters, useInboxFilters } from "./inbox/useInboxFilters";
 import { type MarkAllRead, useMarkAllRead } from "./inbox/useMarkAllRead";
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import {
   EMPTY_FILTER,
@@ -19,7 +19,6 @@ export interface ListLoading {
   /** Whether a refresh that the user started is running. */
   isRefreshing: boolean;
   refreshList: () => void;
-  handleEndReached: () => void;
   retryNextPage: () => void;
   resetFilter: () => void;
 }
@@ -30,24 +29,10 @@ export function useListLoading(): ListLoading {
   const listEnd = useAppSelector(selectListEnd);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  // Changes can remove every loaded row from the filter, and an empty list reports no end.
-  const needsNextPage = emptyReason !== null && listEnd === "nextPage";
-  useEffect(() => {
-    if (needsNextPage) {
-      void dispatch(loadNextPage());
-    }
-  }, [dispatch, needsNextPage]);
-
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
     await dispatch(syncInbox());
     setIsRefreshing(false);
-  }
-
-  function handleEndReached(): void {
-    if (listEnd === "nextPage") {
-      void dispatch(loadNextPage());
-    }
   }
 
   return {
@@ -55,7 +40,6 @@ export function useListLoading(): ListLoading {
     listEnd,
     isRefreshing,
     refreshList: () => void refreshList(),
-    handleEndReached,
     retryNextPage: () => void dispatch(loadNextPage()),
     resetFilter: () => dispatch(filterChanged(EMPTY_FILTER)),
   };

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type RefObject, useMemo, useRef, useState } from "react";
+import { type RefObject, useDeferredValue, useMemo, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -36,7 +36,10 @@ export function useListScrolling(): ListScrolling {
   const [pinnedEntry, setPinnedEntry] = useState<IndexEntry | null>(null);
   useScrollToTop(listRef);
 
-  const newerCount = pinnedEntry ? countNewerEntries(entries, pinnedEntry) : 0;
+  // FlashList records its top item when it renders. Rows that are released before that render would
+  // be offset against the previous top item, and end up above the visible area.
+  const firstEntry = useDeferredValue(pinnedEntry);
+  const newerCount = firstEntry ? countNewerEntries(entries, firstEntry) : 0;
   // Withholding every entry would show the empty state.
   const newMessageCount = newerCount < entries.length ? newerCount : 0;
   const items = useMemo(

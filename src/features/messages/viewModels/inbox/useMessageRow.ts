@@ -36,7 +36,7 @@ export function useMessageRow(messageId: string, now: Date): MessageRowViewModel
     const outcomeText = userName
       ? t(`row.resolution.${outcome}`, { userName })
       : t(`row.anonymousResolution.${outcome}`);
-    return `${outcomeText} · ${formatTimeOrDateTime(createdAt, now)}`;
+    return `${outcomeText}, ${formatTimeOrDateTime(createdAt, now)}`;
   }
 
   const originNames = [message.cameraName ?? message.sourceName, message.zoneName].filter(Boolean);

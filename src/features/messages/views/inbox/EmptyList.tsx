@@ -25,7 +25,7 @@ export function EmptyList({ loading }: { loading: ListLoading }): ReactElement {
     },
     offline: { icon: "cloud-off-outline" },
     unreachable: {
-      icon: "server-network-off",
+      icon: "cloud-alert-outline",
       action: { label: t("common:tryAgain"), onPress: refreshList, isBusy: isRefreshing },
     },
   };

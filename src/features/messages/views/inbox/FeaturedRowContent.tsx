@@ -51,7 +51,7 @@ export function FeaturedRowContent({ row, image }: FeaturedRowContentProps): Rea
         <View style={styles.texts}>
           <RowTitle message={message} />
           <View style={styles.originLine}>
-            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.origin}>
+            <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.origin}>
               {row.originText}
             </Text>
             <Text variant="caption" color="textMuted" style={styles.time}>

@@ -34,7 +34,7 @@ export function InboxBanners({ now, onRetry }: InboxBannersProps): ReactElement 
       )}
       {connectionNotice?.problem === "unreachable" && (
         <Banner
-          icon="server-network-off"
+          icon="cloud-alert-outline"
           tone="critical"
           title={t("connection.unreachable")}
           message={connectionNotice.message}

@@ -17,8 +17,6 @@ import { ListFooter } from "./ListFooter";
 import { MessageRow } from "./MessageRow";
 import { NewMessagesButton } from "./NewMessagesButton";
 
-const PREFETCH_SCREEN_COUNT = 2;
-
 const getItemKey = (item: ListItem): string => item.key;
 const getItemType = (item: ListItem): string => item.type;
 
@@ -55,8 +53,6 @@ export function MessageList(): ReactElement {
         ListEmptyComponent={<EmptyList loading={loading} />}
         ListFooterComponent={items.length > 0 ? <ListFooter loading={loading} /> : null}
         onScroll={handleScroll}
-        onEndReached={loading.handleEndReached}
-        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         refreshControl={
           <RefreshControl
             refreshing={loading.isRefreshing}

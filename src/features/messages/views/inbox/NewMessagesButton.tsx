@@ -17,6 +17,7 @@ export function NewMessagesButton({ messageCount, onPress }: NewMessagesButtonPr
   const styles = useStyles(createStyles);
   const { durationMs } = useTheme();
   const { t } = useTranslation("inbox");
+  const label = t("list.newMessages", { count: messageCount });
 
   return (
     <Animated.View
@@ -24,10 +25,15 @@ export function NewMessagesButton({ messageCount, onPress }: NewMessagesButtonPr
       entering={FadeIn.duration(durationMs.short)}
       style={styles.container}
     >
-      <Touchable onPress={onPress} style={styles.button} testID="new-messages-button">
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        style={styles.button}
+        testID="new-messages-button"
+      >
         <Icon name="arrow-up" size={18} color="onPrimary" />
         <Text variant="rowTitle" color="onPrimary" style={styles.label}>
-          {t("list.newMessages", { count: messageCount })}
+          {label}
         </Text>
       </Touchable>
     </Animated.View>

@@ -35,7 +35,7 @@ export function StandardRowContent({ row }: { row: MessageRowViewModel }): React
         <RowTitle message={message}>
           <Icon name={EVENT_TYPE_ICONS[message.type]} size={18} color={message.severity} />
         </RowTitle>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {row.originText}
         </Text>
         <ResolutionLine row={row} />
