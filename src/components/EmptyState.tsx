@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useIsCompactLayout } from "@/hooks/useIsCompactLayout";
 import { defineStyles, useStyles } from "@/theme";
 
 import { Button, type ButtonProps } from "./Button";
@@ -18,10 +19,11 @@ interface EmptyStateProps {
 /** Fills its parent when there is nothing to show, or when loading failed. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
       <View style={styles.ring}>
-        <IconCircle icon={icon} size={96} />
+        <IconCircle icon={icon} size={isCompact ? 48 : 96} />
       </View>
       <Text role="heading" variant="heading" align="center">
         {title}
