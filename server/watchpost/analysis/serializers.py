@@ -2,12 +2,12 @@ from dataclasses import astuple
 from typing import Any
 
 from django.core import signing
-from django.core.validators import URLValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from watchpost.analysis.authentication import build_download_url
 from watchpost.analysis.services import UploadCursor, UploadPage
+from watchpost.ingest.validation import validate_http_url
 from watchpost.uploads.models import Upload
 
 CURSOR_SALT = "watchpost.analysis.cursor"
@@ -54,9 +54,7 @@ class AnalysisUploadPageSerializer(serializers.Serializer[UploadPage]):
 
 class AnalysisResultRequestSerializer(serializers.Serializer[None]):
     analysis_job_id = serializers.CharField(max_length=200)
-    web_url = serializers.CharField(
-        max_length=2000, validators=[URLValidator(schemes=["http", "https"])]
-    )
+    web_url = serializers.CharField(max_length=2000, validators=[validate_http_url])
 
 
 class AnalysisResultSerializer(serializers.Serializer[Any]):

@@ -41,5 +41,11 @@ def test_web_url_must_be_http_or_https(website_client, user, web_url):
     assert post_result(website_client, upload_video(user), webUrl=web_url).status_code == 400
 
 
+def test_web_url_can_name_an_intranet_host(website_client, user):
+    response = post_result(website_client, upload_video(user), webUrl="http://analysis:8080/jobs/1")
+
+    assert response.status_code == 201
+
+
 def test_incomplete_upload_accepts_no_result(website_client, user):
     assert post_result(website_client, start_upload(user)).status_code == 404
