@@ -29,8 +29,8 @@ class InboxConsumer(AsyncJsonWebsocketConsumer):
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
             await super().__call__(scope, receive, send)
-        except RedisError as error:
-            logger.error("A WebSocket was closed, Redis is unavailable: %r", error)
+        except (DatabaseError, RedisError) as error:
+            logger.error("A WebSocket was closed, the database or Redis is unavailable: %r", error)
             await send({"type": "websocket.close", "code": CloseCode.TRY_AGAIN_LATER})
         finally:
             self._cancel_monitor()
@@ -110,7 +110,7 @@ class InboxConsumer(AsyncJsonWebsocketConsumer):
             await self._check_subscription(subscription)
 
     async def _check_subscription(self, subscription: Subscription) -> None:
-        """Make up for lost broadcasts: Pub/Sub delivers nothing while Redis is down."""
+        """Detect lost broadcasts: Pub/Sub delivers nothing while Redis is down."""
         try:
             if not await database_sync_to_async(subscription.is_session_active)():
                 await self.close(CloseCode.UNAUTHENTICATED)

@@ -1,7 +1,12 @@
+from unittest.mock import patch
+
 import pytest
 from channels.db import database_sync_to_async
+from django.db import OperationalError
+from django.db.backends.utils import CursorWrapper
 from django.utils import timezone
 
+from watchpost.accounts.tokens import issue_tokens
 from watchpost.inbox.tests.socket_client import SocketClient
 from watchpost.sites.tests.factories import MembershipFactory
 
@@ -38,6 +43,16 @@ async def test_invalid_first_frame_closes_the_socket(open_socket, text):
     await socket.send_text(text)
 
     assert await socket.receive_close_code() == 4400
+
+
+async def test_database_outage_during_authentication_asks_for_a_retry(open_socket, auth_session):
+    socket = await open_socket()
+    access_token = issue_tokens(auth_session).access_token
+
+    with patch.object(CursorWrapper, "execute", side_effect=OperationalError):
+        await socket.send_frame(type="authenticate", accessToken=access_token)
+
+        assert await socket.receive_close_code() == 1013
 
 
 async def test_socket_that_never_authenticates_is_closed(open_socket, settings):
