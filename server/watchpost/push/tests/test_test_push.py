@@ -49,7 +49,7 @@ def test_notification_has_the_absolute_url_of_a_static_image(backend, api_client
 def test_notification_is_in_the_devices_language(backend, api_client, auth_session):
     request_test_push(api_client, DeviceFactory(session=auth_session, language="hu"))
 
-    assert backend.notifications[0].title == "Tesztértesítés"
+    assert backend.notifications[0].title == "Próbaértesítés"
 
 
 def test_another_users_device_is_not_found(backend, api_client):
