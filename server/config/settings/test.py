@@ -17,3 +17,8 @@ CELERY_TASK_EAGER_PROPAGATES = True
 
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 STATIC_ROOT = None
+
+# The environment may name real push credentials or a real bucket.
+PUSH_BACKENDS = {"ios": None, "android": None}
+STORAGES = {**STORAGES, "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}}
+UPLOAD_STORAGE_BACKEND = "watchpost.uploads.storage.file_system.FileSystemMultipartStorage"

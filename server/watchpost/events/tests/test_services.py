@@ -61,6 +61,15 @@ def test_retention_deletes_only_events_older_than_the_period():
     assert list(Event.objects.all()) == [recent_event]
 
 
+def test_retention_of_one_site_keeps_the_events_of_another():
+    SiteFactory(retention_days=1)
+    other_event = EventFactory(site__retention_days=30, received_at=subtract_days(2))
+
+    tasks.delete_expired_events()
+
+    assert list(Event.objects.all()) == [other_event]
+
+
 def test_retention_is_unlimited_by_default():
     EventFactory(received_at=subtract_days(3650))
 

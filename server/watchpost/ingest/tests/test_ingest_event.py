@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from django.db import connection
+from django.db import OperationalError, connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
@@ -67,6 +67,22 @@ def test_repeated_external_id_returns_the_first_event(source):
 
     assert (second_result.event, second_result.created) == (first_result.event, False)
     assert Message.objects.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_retry_of_an_interrupted_event_is_pushed(source, user):
+    def fail_delivery_insert(execute, sql, *arguments):
+        if sql.startswith('INSERT INTO "push_pushdelivery"'):
+            raise OperationalError("server closed the connection unexpectedly")
+        return execute(sql, *arguments)
+
+    DeviceFactory(session__user=user)
+    with connection.execute_wrapper(fail_delivery_insert), pytest.raises(OperationalError):
+        ingest_fields(source, external_id="a-1")
+
+    ingest_fields(source, external_id="a-1")
+
+    assert PushDelivery.objects.count() == 1
 
 
 def test_external_ids_are_scoped_to_their_source(source):

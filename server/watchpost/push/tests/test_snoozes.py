@@ -55,6 +55,21 @@ def test_removed_member_loses_the_sites_snoozes(api_client, user, camera):
     assert api_client.get("/snoozes").json() == []
 
 
+def test_list_omits_the_snooze_of_another_member(api_client, create_api_client, site, camera):
+    snooze_camera(create_api_client(MembershipFactory(site=site).user), camera)
+
+    assert api_client.get("/snoozes").json() == []
+
+
+def test_ending_a_snooze_keeps_that_of_another_member(api_client, create_api_client, site, camera):
+    colleague_client = create_api_client(MembershipFactory(site=site).user)
+    snooze = snooze_camera(colleague_client, camera).json()
+
+    api_client.delete(f"/snoozes/{camera.id}")
+
+    assert colleague_client.get("/snoozes").json() == [snooze]
+
+
 def test_ending_a_missing_snooze_succeeds(api_client, camera):
     assert api_client.delete(f"/snoozes/{camera.id}").status_code == 204
 
