@@ -48,7 +48,7 @@ def test_aborted_upload_is_deleted_from_a_full_disk(stack, upload):
 
     with fill_disk(stack.media_root):
         upload.delete()
-        stack.call_function("watchpost.uploads.tasks.abort_abandoned_uploads")
+        stack.call_function("watchpost.uploads.tasks.clean_up_uploads")
 
     assert list_stored_names(stack, containing=upload.id) == []
 

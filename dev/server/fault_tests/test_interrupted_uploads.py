@@ -62,7 +62,7 @@ def test_upload_resumes_after_the_server_is_killed_during_completion(stack, uplo
 def test_hourly_task_finishes_an_interrupted_completion(stack, upload):
     kill_server_during_completion(stack, upload, AFTER_ASSEMBLY)
 
-    stack.call_function("watchpost.uploads.tasks.abort_abandoned_uploads")
+    stack.call_function("watchpost.uploads.tasks.clean_up_uploads")
 
     assert_only_intact_video_is_stored(stack, upload)
 

@@ -1,4 +1,4 @@
-"""Sites that one test has to itself."""
+"""Creates a separate site for each test."""
 
 import secrets
 from dataclasses import dataclass

@@ -45,7 +45,7 @@ def show_analysis(request: HttpRequest, job_id: str) -> HttpResponse:
 
 
 def _render_page(request: HttpRequest, name: str, **context: Any) -> HttpResponse:
-    # These pages are not translated, so the labels that they borrow stay in English too.
+    # These pages are not translated, so the models' labels must stay in English too.
     with translation.override("en"):
         return render(request, f"watchpost_dev/{name}.html", context)
 

@@ -58,7 +58,7 @@ WEBSITE_URL = WEBSITE_URL or f"{PUBLIC_BASE_URL}/dev/website"
 TERMS_URL = TERMS_URL or f"{PUBLIC_BASE_URL}/dev/terms"
 PRIVACY_URL = PRIVACY_URL or f"{PUBLIC_BASE_URL}/dev/privacy"
 
-# Celery logs every task that succeeds, which would bury the lines that matter.
+# At INFO, Celery logs a line for every task that succeeds.
 logging.getLogger("celery.app.trace").setLevel(logging.WARNING)
 
 # All end-to-end tests share the loopback address. The limits per account stay in force.

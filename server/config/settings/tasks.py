@@ -37,20 +37,18 @@ _HOURLY_TASKS = (
     "watchpost.events.tasks.delete_expired_events",
     "watchpost.push.tasks.delete_old_deliveries",
     "watchpost.push.tasks.warn_expiring_sessions",
-    "watchpost.uploads.tasks.abort_abandoned_uploads",
+    "watchpost.uploads.tasks.clean_up_uploads",
 )
 
+_OUTBOX_TASK_INTERVALS = {
+    "watchpost.accounts.tasks.enqueue_due_mails": timedelta(seconds=30),
+    "watchpost.push.tasks.enqueue_due_deliveries": timedelta(seconds=10),
+}
 CELERY_BEAT_SCHEDULE = {
-    "watchpost.push.tasks.enqueue_due_deliveries": {
-        "task": "watchpost.push.tasks.enqueue_due_deliveries",
-        "schedule": timedelta(seconds=10),
+    **{
         # Runs that queue up while no worker is available are redundant.
-        "options": {"expires": 60},
-    },
-    "watchpost.accounts.tasks.enqueue_due_mails": {
-        "task": "watchpost.accounts.tasks.enqueue_due_mails",
-        "schedule": timedelta(seconds=30),
-        "options": {"expires": 60},
+        name: {"task": name, "schedule": interval, "options": {"expires": 60}}
+        for name, interval in _OUTBOX_TASK_INTERVALS.items()
     },
     **{name: {"task": name, "schedule": crontab(minute=0)} for name in _HOURLY_TASKS},
 }

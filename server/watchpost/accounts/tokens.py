@@ -36,25 +36,29 @@ def issue_tokens(session: AuthSession) -> TokenPair:
 
 def get_session_for_access_token(raw_token: str | bytes) -> AuthSession:
     """Return the token's active session with its user, or raise AuthenticationFailed."""
-    return _get_session(SessionAccessToken, raw_token)
+    return _get_session_for_token(SessionAccessToken, raw_token)
 
 
 def get_session_for_refresh_token(raw_token: str) -> AuthSession:
     """Return the token's active session with its user, or raise AuthenticationFailed."""
-    return _get_session(SessionRefreshToken, raw_token)
+    return _get_session_for_token(SessionRefreshToken, raw_token)
 
 
-def _get_session(token_class: type[Token], raw_token: str | bytes) -> AuthSession:
+def get_active_session(session_id: str) -> AuthSession:
+    """Return the session that a token names, with its user, or raise AuthenticationFailed."""
+    try:
+        return AuthSession.objects.filter_active().select_related("user").get(id=session_id)
+    except AuthSession.DoesNotExist as error:
+        raise AuthenticationFailed(
+            "The token's session is expired or revoked.", code="session_expired"
+        ) from error
+
+
+def _get_session_for_token(token_class: type[Token], raw_token: str | bytes) -> AuthSession:
     try:
         # simplejwt annotates the encoded token as Token; it takes str or bytes.
         token = token_class(raw_token)  # type: ignore[arg-type]
     except TokenError as error:
         raise AuthenticationFailed(str(error), code="token_not_valid") from error
 
-    sessions = AuthSession.objects.filter_active().select_related("user")
-    try:
-        return sessions.get(id=token.get(SESSION_ID_CLAIM))
-    except AuthSession.DoesNotExist as error:
-        raise AuthenticationFailed(
-            "The token's session is expired or revoked.", code="session_expired"
-        ) from error
+    return get_active_session(token.get(SESSION_ID_CLAIM))

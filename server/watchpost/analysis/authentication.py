@@ -1,7 +1,6 @@
 """The analysis website's two credentials: its service token and a signed download URL."""
 
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from django.conf import settings
@@ -9,12 +8,10 @@ from django.contrib.auth.models import AnonymousUser
 from django.core import signing
 from django.urls import reverse
 from django.utils.crypto import constant_time_compare
-from drf_spectacular.extensions import OpenApiAuthenticationExtension
-from drf_spectacular.openapi import AutoSchema
 from rest_framework.exceptions import AuthenticationFailed, NotFound, PermissionDenied
 from rest_framework.request import Request
 
-from watchpost.core.authentication import BearerAuthentication, get_bearer_token
+from watchpost.core.authentication import BearerAuthentication, BearerScheme, get_bearer_token
 
 DOWNLOAD_URL_LIFETIME = timedelta(hours=24)
 
@@ -28,12 +25,9 @@ class AnalysisServiceAuthentication(BearerAuthentication):
         return AnonymousUser(), None
 
 
-class AnalysisServiceScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]  # untyped __init_subclass__
+class AnalysisServiceScheme(BearerScheme):  # type: ignore[no-untyped-call]  # untyped __init_subclass__
     target_class = AnalysisServiceAuthentication
     name = "analysisServiceToken"
-
-    def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, Any]:
-        return {"type": "http", "scheme": "bearer"}
 
 
 def build_download_url(upload_id: UUID) -> str:

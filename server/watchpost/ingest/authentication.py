@@ -1,13 +1,10 @@
 """Authentication of event sources by their token."""
 
-from typing import Any
-
 from django.contrib.auth.models import AnonymousUser
-from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
 
-from watchpost.core.authentication import BearerAuthentication, get_bearer_token
+from watchpost.core.authentication import BearerAuthentication, BearerScheme, get_bearer_token
 from watchpost.sites.models import EventSource
 from watchpost.sites.services import find_source_by_token
 
@@ -36,9 +33,6 @@ class PathTokenAuthentication(SourceTokenAuthentication):
         return str(request.resolver_match.kwargs["token"])
 
 
-class SourceTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]  # drf-spectacular's __init_subclass__ has no annotations.
+class SourceTokenScheme(BearerScheme):  # type: ignore[no-untyped-call]  # untyped __init_subclass__
     target_class = SourceTokenAuthentication
     name = "sourceToken"
-
-    def get_security_definition(self, auto_schema: Any) -> dict[str, str]:
-        return {"type": "http", "scheme": "bearer"}

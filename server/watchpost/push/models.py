@@ -77,7 +77,7 @@ class PushSettings(models.Model):
 
 
 class PushPreference(models.Model):
-    """Whether a user wants pushes of one event type. A type without a row is enabled."""
+    """Whether one event type is pushed to a user. A type without a row is enabled."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="push_preferences")
     type = models.CharField(max_length=32, choices=EventType)

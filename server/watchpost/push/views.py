@@ -24,7 +24,7 @@ from watchpost.sites.models import Membership
 
 class DeviceListView(APIView):
     @extend_schema(
-        operation_id="registerDevice",
+        operation_id="register_device",
         request=DeviceRequestSerializer,
         responses={200: DeviceSerializer, 201: DeviceSerializer},
     )
@@ -39,7 +39,7 @@ class DeviceListView(APIView):
 
 
 class TestPushView(APIView):
-    @extend_schema(operation_id="sendTestPush", request=None, responses=TestPushResultSerializer)
+    @extend_schema(operation_id="send_test_push", request=None, responses=TestPushResultSerializer)
     def post(self, request: Request, device_id: UUID) -> Response:
         """Send a notification with an image to the device and report the gateway's response."""
         device = get_object_or_404(Device, id=device_id, session__user=get_request_user(request))
@@ -48,14 +48,14 @@ class TestPushView(APIView):
 
 
 class PreferencesView(APIView):
-    @extend_schema(operation_id="getPreferences", responses=PreferencesSerializer)
+    @extend_schema(operation_id="get_preferences", responses=PreferencesSerializer)
     def get(self, request: Request) -> Response:
         """Return the master switch and one switch per event type."""
         preferences = services.get_preferences(user=get_request_user(request))
         return Response(PreferencesSerializer(preferences).data)
 
     @extend_schema(
-        operation_id="updatePreferences",
+        operation_id="update_preferences",
         request=PreferencesSerializer,
         responses=PreferencesSerializer,
     )
@@ -67,7 +67,7 @@ class PreferencesView(APIView):
 
 
 class SnoozeListView(APIView):
-    @extend_schema(operation_id="listSnoozes", responses=SnoozeSerializer(many=True))
+    @extend_schema(operation_id="list_snoozes", responses=SnoozeSerializer(many=True))
     def get(self, request: Request) -> Response:
         """Return the user's active snoozes, by end time."""
         snoozes = services.get_active_snoozes(user=get_request_user(request))
@@ -76,7 +76,7 @@ class SnoozeListView(APIView):
 
 class SnoozeView(APIView):
     @extend_schema(
-        operation_id="snoozeCamera", request=SnoozeRequestSerializer, responses=SnoozeSerializer
+        operation_id="snooze_camera", request=SnoozeRequestSerializer, responses=SnoozeSerializer
     )
     def put(self, request: Request, camera_id: UUID) -> Response:
         """Push only the camera's critical events to this user for the given duration."""
@@ -85,7 +85,7 @@ class SnoozeView(APIView):
         snooze = services.snooze_camera(membership=membership, camera_id=camera_id, **fields)
         return Response(SnoozeSerializer(snooze).data)
 
-    @extend_schema(operation_id="endSnooze", responses={204: None})
+    @extend_schema(operation_id="end_snooze", responses={204: None})
     def delete(self, request: Request, camera_id: UUID) -> Response:
         """End the camera's snooze, if it has one."""
         services.end_snooze(membership=self.get_membership(camera_id), camera_id=camera_id)

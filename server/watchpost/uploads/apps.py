@@ -7,4 +7,4 @@ class UploadsConfig(AppConfig):
     verbose_name = _("Videos")
 
     def ready(self) -> None:
-        from watchpost.uploads import signals  # noqa: F401 (registers the receivers)
+        from watchpost.uploads import receivers  # noqa: F401 (the import connects the receivers)

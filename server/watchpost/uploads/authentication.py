@@ -1,17 +1,14 @@
 """The upload token outlives the access token because a queued iOS task keeps its headers."""
 
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from django.core import signing
-from drf_spectacular.extensions import OpenApiAuthenticationExtension
-from drf_spectacular.openapi import AutoSchema
-from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from watchpost.accounts.models import AuthSession, User
-from watchpost.core.authentication import BearerAuthentication, get_bearer_token
+from watchpost.accounts.tokens import get_active_session
+from watchpost.core.authentication import BearerAuthentication, BearerScheme, get_bearer_token
 
 UPLOAD_TOKEN_LIFETIME = timedelta(days=7)
 
@@ -32,21 +29,13 @@ class UploadTokenAuthentication(BearerAuthentication):
         except signing.BadSignature:
             return None
 
-        sessions = AuthSession.objects.filter_active().select_related("user")
-        session = sessions.filter(id=session_id).first()
-        if session is None:
-            raise AuthenticationFailed(
-                "The token's session is expired or revoked.", code="session_expired"
-            )
+        session = get_active_session(session_id)
         return session.user, session
 
 
-class UploadTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]  # untyped __init_subclass__
+class UploadTokenScheme(BearerScheme):  # type: ignore[no-untyped-call]  # untyped __init_subclass__
     target_class = UploadTokenAuthentication
     name = "uploadToken"
-
-    def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, Any]:
-        return {"type": "http", "scheme": "bearer"}
 
 
 def _create_signer(upload_id: UUID) -> signing.TimestampSigner:

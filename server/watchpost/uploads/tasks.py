@@ -11,5 +11,5 @@ def delete_upload_files(upload_id: str) -> None:
 
 
 @shared_task
-def abort_abandoned_uploads() -> None:
+def clean_up_uploads() -> None:
     services.clean_up_uploads()

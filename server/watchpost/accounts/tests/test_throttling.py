@@ -1,7 +1,6 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
-from django.db import connection
 from django.utils import timezone
 
 from watchpost.accounts.models import ThrottleCounter
@@ -12,6 +11,7 @@ from watchpost.accounts.tests.requests import (
     post_sign_in,
     post_sign_up,
 )
+from watchpost.core.tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
 
@@ -79,16 +79,9 @@ def test_throttling_ends_with_the_window(user):
 def test_concurrent_attempts_do_not_exceed_the_limit(user, set_limits):
     set_limits(sign_in_account=3)
 
-    def get_sign_in_status(_index):
-        try:
-            return post_sign_in(user.email, "wrong-password").status_code
-        finally:
-            connection.close()
+    responses = run_concurrently([partial(post_sign_in, user.email, "wrong-password")] * 6)
 
-    with ThreadPoolExecutor(max_workers=4) as executor:
-        status_codes = sorted(executor.map(get_sign_in_status, range(8)))
-
-    assert status_codes == [401] * 3 + [429] * 5
+    assert sorted(response.status_code for response in responses) == [401] * 3 + [429] * 3
 
 
 def test_sign_up_is_throttled_by_address(set_limits):

@@ -113,7 +113,7 @@ class FrigateHandler:
     def _ingest_events(
         self, event_inputs: Sequence[EventInput], object_id: str, metadata: SnapshotMetadata | None
     ) -> None:
-        # Most updates describe nothing new, and must not cost a download.
+        # Most updates describe nothing new, and need no download.
         new_inputs = [
             event_input
             for event_input in event_inputs

@@ -19,7 +19,7 @@ class EventView(SourceView):
     parser_classes = [MultiPartParser]
 
     @extend_schema(
-        operation_id="createEvent",
+        operation_id="create_event",
         request={
             "application/json": EventRequestSerializer,
             "multipart/form-data": MultipartEventRequestSerializer,
@@ -36,7 +36,7 @@ class EventView(SourceView):
 
 
 class HeartbeatView(SourceView):
-    @extend_schema(operation_id="createHeartbeat", request=None, responses={204: None})
+    @extend_schema(operation_id="create_heartbeat", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         """Report that the source is running. It is offline after 5 minutes without contact."""
         record_heartbeat(self.source)

@@ -11,7 +11,7 @@ JPEG_SIGNATURE = b"\xff\xd8\xff"
 
 
 @dataclass(frozen=True)
-class Notification:
+class AlertParts:
     document: bytes
     images: list[bytes]
 
@@ -20,29 +20,29 @@ def parse_post(*, content_type: str, body: bytes) -> list[Alert]:
     """Return the alerts of a bare document or a multipart body."""
     if not content_type.lower().startswith("multipart/"):
         return [parse_alert(body)]
-    return [_parse_notification(item) for item in _split_multipart(content_type, body)]
+    return [_parse_alert_parts(parts) for parts in _split_multipart(content_type, body)]
 
 
-def _parse_notification(notification: Notification) -> Alert:
+def _parse_alert_parts(parts: AlertParts) -> Alert:
     """Report a malformed part as a rejection, so that the other parts still alert."""
     try:
-        return parse_alert(notification.document, notification.images)
+        return parse_alert(parts.document, parts.images)
     except ParseError as error:
         return Alert(rejection_reason=str(error))
 
 
-def _split_multipart(content_type: str, body: bytes) -> list[Notification]:
+def _split_multipart(content_type: str, body: bytes) -> list[AlertParts]:
     """Return the documents. An image belongs to the preceding document, or else to the first."""
-    notifications: list[Notification] = []
+    groups: list[AlertParts] = []
     images: list[bytes] = []
     for main_type, content in read_parts(content_type, body):
         if main_type == "image" or content.startswith(JPEG_SIGNATURE):
             images.append(content)
             continue
-        if notifications:
+        if groups:
             images = []
-        notifications.append(Notification(content, images))
+        groups.append(AlertParts(content, images))
 
-    if not notifications:
+    if not groups:
         raise ParseError("The multipart body has no XML or JSON part.")
-    return notifications
+    return groups

@@ -15,7 +15,7 @@ class HikvisionView(SourceView):
     authentication_classes = [PathTokenAuthentication]
 
     @extend_schema(
-        operation_id="createHikvisionAlert",
+        operation_id="create_hikvision_alert",
         auth=[],
         request=dict.fromkeys(REQUEST_MEDIA_TYPES, OpenApiTypes.OBJECT),
         responses={200: None},

@@ -1,16 +1,18 @@
 import struct
 import zlib
+from functools import partial
 
 import pytest
 from django.db import DataError, OperationalError, connection
 from PIL import Image
 
+from watchpost.core.tests.concurrency import run_concurrently
 from watchpost.events.models import Event, EventType
 from watchpost.events.tests.factories import build_jpeg, encode_image
 from watchpost.inbox.models import Message
 from watchpost.ingest.inputs import MAX_IMAGE_SIZE_BYTES, EventInput, ImageInput
 from watchpost.ingest.services import ingest_event
-from watchpost.ingest.tests.helpers import list_stored_originals, run_concurrently
+from watchpost.ingest.tests.helpers import list_stored_originals
 
 
 def ingest_files(source, contents, **fields):
@@ -118,9 +120,7 @@ def test_connection_loss_after_the_commit_keeps_the_file(source, monkeypatch):
 def test_concurrent_repeats_create_one_event_and_one_file(source, media_root):
     content = build_jpeg((1920, 1080))
 
-    results = run_concurrently(
-        lambda: ingest_files(source, [content], external_id="a-1"), thread_count=6
-    )
+    results = run_concurrently([partial(ingest_files, source, [content], external_id="a-1")] * 6)
 
     assert sum(result.created for result in results) == 1
     assert {result.event for result in results} == {Event.objects.get()}

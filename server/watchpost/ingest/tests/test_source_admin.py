@@ -18,11 +18,6 @@ from watchpost.sites.tests.factories import CameraFactory, EventSourceFactory, S
 TOKEN_PATTERN = re.compile(r"(?:Bearer |http://testserver/hik/)([\w-]{22})")
 
 
-@pytest.fixture
-def admin_user(db):
-    return UserFactory(administrator=True)
-
-
 def build_url(view_name, *args):
     return reverse(f"admin:sites_eventsource_{view_name}", args=args)
 

@@ -1,14 +1,7 @@
-import pytest
 from django.urls import reverse
 from pytest_django.asserts import assertContains, assertNotContains
 
-from watchpost.accounts.tests.factories import UserFactory
 from watchpost.push.tests.factories import PushDeliveryFactory
-
-
-@pytest.fixture
-def admin_user(db):
-    return UserFactory(administrator=True)
 
 
 def test_delivery_list_shows_the_event_and_its_outcome(admin_client):

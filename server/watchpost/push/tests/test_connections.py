@@ -38,7 +38,7 @@ def test_burst_of_maximum_size_payloads_is_accepted(apns_gateway):
     assert {future.result().outcome for future in futures} == {PushOutcome.ACCEPTED}
 
 
-def test_unresponsive_device_does_not_hold_back_queued_requests(apns_gateway):
+def test_unresponsive_device_does_not_block_queued_requests(apns_gateway):
     unresponsive_future = start_request(push_token=UNRESPONSIVE_TOKEN)
     futures = [start_request() for _ in range(300)]
 

@@ -33,10 +33,10 @@ def create_upload(
 ) -> Upload:
     """Reserve quota for a new upload, or return the user's upload with this client_upload_id."""
     with transaction.atomic():
-        # The row lock serializes one user's quota checks. no_key leaves alert delivery unblocked.
+        # The row lock serializes one user's quota checks.
         get_object_or_404(User.objects.select_for_update(no_key=True), id=user.id)
-        named_uploads = Upload.objects.filter(user=user).exclude(client_upload_id="")
-        upload = named_uploads.filter(client_upload_id=client_upload_id).first()
+        uploads_with_client_id = Upload.objects.filter(user=user).exclude(client_upload_id="")
+        upload = uploads_with_client_id.filter(client_upload_id=client_upload_id).first()
         if upload is None:
             _check_quota(user=user, size_bytes=size_bytes)
             upload = Upload.objects.create(

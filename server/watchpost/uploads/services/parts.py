@@ -60,7 +60,7 @@ def _write_blocks(writer: PartWriter, blocks: Iterable[bytes], *, expected_lengt
     length = 0
     for block in blocks:
         length += len(block)
-        # Surplus bytes must not be written: they would land in the next part.
+        # Surplus bytes must not be written: they would overwrite the next part.
         if length > expected_length:
             raise PartSizeError(f"Expected {expected_length} bytes, received at least {length}.")
         digest.update(block)

@@ -10,7 +10,7 @@ BUCKET_NAME = "watchpost-test"
 
 
 @pytest.fixture(autouse=True)
-def _small_parts(settings):
+def _use_small_parts(settings):
     settings.UPLOAD_PART_SIZE_BYTES = PART_SIZE
 
 

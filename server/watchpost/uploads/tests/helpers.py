@@ -1,8 +1,4 @@
 import random
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
-from django.db import connection
 
 from watchpost.uploads.services import create_upload, store_part
 from watchpost.uploads.storage import get_multipart_storage
@@ -54,18 +50,3 @@ def interleave_action(content, action):
     yield content[: len(content) // 2]
     action()
     yield content[len(content) // 2 :]
-
-
-def run_concurrently(functions):
-    """Call the functions at once, each on its own database connection; return their futures."""
-    barrier = Barrier(len(functions))
-
-    def call_function(function):
-        barrier.wait()
-        try:
-            return function()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return [executor.submit(call_function, function) for function in functions]

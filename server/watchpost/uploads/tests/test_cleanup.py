@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from watchpost.uploads.models import PendingDeletion, Upload, UploadState
 from watchpost.uploads.services import delete_upload
-from watchpost.uploads.tasks import abort_abandoned_uploads
+from watchpost.uploads.tasks import clean_up_uploads
 from watchpost.uploads.tests.helpers import store_parts, upload_video
 
 
@@ -20,7 +20,7 @@ def test_upload_idle_for_seven_days_is_deleted_with_its_files(
     set_idle_time(days=7, minutes=1)
 
     with django_capture_on_commit_callbacks(execute=True):
-        abort_abandoned_uploads()
+        clean_up_uploads()
 
     assert not Upload.objects.exists()
     assert file_system_backend() == []
@@ -29,7 +29,7 @@ def test_upload_idle_for_seven_days_is_deleted_with_its_files(
 def test_upload_idle_for_less_than_seven_days_is_kept(upload):
     set_idle_time(days=6, hours=23)
 
-    abort_abandoned_uploads()
+    clean_up_uploads()
 
     assert Upload.objects.get() == upload
 
@@ -38,7 +38,7 @@ def test_part_resets_the_idle_time(upload):
     set_idle_time(days=8)
     store_parts(upload, 1)
 
-    abort_abandoned_uploads()
+    clean_up_uploads()
 
     assert Upload.objects.get() == upload
 
@@ -47,7 +47,7 @@ def test_completed_video_does_not_expire(user):
     upload = upload_video(user)
     set_idle_time(days=365)
 
-    abort_abandoned_uploads()
+    clean_up_uploads()
 
     assert Upload.objects.get() == upload
 
@@ -57,7 +57,7 @@ def test_interrupted_completion_is_finished_instead_of_aborted(user):
     Upload.objects.update(state=UploadState.UPLOADING)
     set_idle_time(days=8)
 
-    abort_abandoned_uploads()
+    clean_up_uploads()
 
     assert Upload.objects.get().state == UploadState.COMPLETED
 
@@ -68,7 +68,7 @@ def test_files_are_deleted_after_their_task_was_lost(
     with django_capture_on_commit_callbacks(execute=False):
         delete_upload(upload_id=upload.id)
 
-    abort_abandoned_uploads()
+    clean_up_uploads()
 
     assert file_system_backend() == []
     assert not PendingDeletion.objects.exists()
@@ -79,6 +79,6 @@ def test_failing_deletion_does_not_block_the_others(media_root, db):
     (media_root / "videos" / str(failing_deletion.upload_id)).mkdir(parents=True)
     PendingDeletion.objects.create(upload_id=uuid4())
 
-    abort_abandoned_uploads()
+    clean_up_uploads()
 
     assert PendingDeletion.objects.get() == failing_deletion

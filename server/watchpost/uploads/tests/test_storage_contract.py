@@ -7,6 +7,7 @@ import pytest
 from django.db import connection
 from django.http import Http404
 
+from watchpost.core.tests.concurrency import run_concurrently
 from watchpost.uploads.errors import PartChecksumError, PartConflictError, PartSizeError
 from watchpost.uploads.models import Upload, UploadState
 from watchpost.uploads.services import complete_upload, delete_upload, store_part
@@ -17,7 +18,6 @@ from watchpost.uploads.tests.helpers import (
     VIDEO,
     interleave_action,
     read_video,
-    run_concurrently,
     start_upload,
     store_parts,
     upload_video,
@@ -125,16 +125,15 @@ def test_request_in_flight_succeeds_after_the_upload_completed(upload):
 
 
 def test_concurrent_parts_complete_the_upload(upload):
-    futures = run_concurrently([partial(store_parts, upload, number) for number in PARTS])
+    run_concurrently([partial(store_parts, upload, number) for number in PARTS])
 
-    assert [future.exception() for future in futures] == [None] * len(PARTS)
     assert read_video(upload) == VIDEO
 
 
 def test_concurrent_creations_with_one_client_upload_id_share_storage(user, list_stored_names):
-    futures = run_concurrently([partial(start_upload, user, client_upload_id="local-1")] * 4)
+    uploads = run_concurrently([partial(start_upload, user, client_upload_id="local-1")] * 4)
 
-    assert len({future.result().multipart_id for future in futures}) == 1
+    assert len({upload.multipart_id for upload in uploads}) == 1
     assert len(list_stored_names()) == 1
 
 

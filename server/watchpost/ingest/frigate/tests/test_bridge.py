@@ -12,10 +12,10 @@ from paho.mqtt.client import Client, MQTTMessage
 from paho.mqtt.packettypes import PacketTypes
 from paho.mqtt.reasoncodes import ReasonCode
 
+from watchpost.core.tests.concurrency import wait_until
 from watchpost.events.models import Event
 from watchpost.ingest.frigate.bridge import FrigateBridge
 from watchpost.ingest.frigate.tests.builders import build_change
-from watchpost.ingest.tests.helpers import wait_until
 from watchpost.sites.models import EventSource
 
 pytestmark = pytest.mark.django_db(transaction=True)

@@ -108,7 +108,7 @@ def test_redelivery_creates_no_duplicate(handler):
     assert sorted(Event.objects.values_list("type", flat=True)) == ["person_detected", "zone_enter"]
 
 
-def test_unchanged_update_costs_no_event_and_no_download(handler, fake_frigate):
+def test_unchanged_update_causes_no_event_and_no_download(handler, fake_frigate):
     send_changes(handler, build_change("new"), build_change("update"), build_change("end"))
 
     assert Event.objects.count() == 1

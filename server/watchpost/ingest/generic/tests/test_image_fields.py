@@ -135,5 +135,5 @@ def test_invalid_polygon_is_dropped_as_a_whole(polygon):
     JSON_VALUES
     | st.lists(st.fixed_dictionaries({"detections": JSON_VALUES, "zonePolygon": JSON_VALUES}))
 )
-def test_no_description_costs_the_event_its_file(images):
+def test_file_is_kept_with_any_description(images):
     assert CONTENT in [image.content for image in parse_images(images).images]

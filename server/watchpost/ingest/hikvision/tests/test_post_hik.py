@@ -1,9 +1,11 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.db.models import F
 from rest_framework.test import APIClient
 
+from watchpost.core.tests.concurrency import run_concurrently
 from watchpost.events.models import Event
 from watchpost.events.tests.factories import build_jpeg
 from watchpost.inbox.models import Message
@@ -14,7 +16,7 @@ from watchpost.ingest.hikvision.tests.builders import (
     build_region,
     read_fixture,
 )
-from watchpost.ingest.tests.helpers import SOURCE_TOKEN, list_stored_originals, run_concurrently
+from watchpost.ingest.tests.helpers import SOURCE_TOKEN, list_stored_originals
 from watchpost.push.models import PushDelivery
 from watchpost.push.tests.factories import DeviceFactory
 
@@ -157,6 +159,6 @@ def test_burst_stores_at_most_ten_images(media_root):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_posts_are_one_message_with_all_images():
-    run_concurrently(lambda: post_with_image(build_document()), thread_count=5)
+    run_concurrently([partial(post_with_image, build_document())] * 5)
 
     assert Message.objects.get().event.images.count() == 5
