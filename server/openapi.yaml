@@ -1232,7 +1232,6 @@ components:
           maxLength: 200
         webUrl:
           type: string
-          format: uri
           maxLength: 2000
       required:
       - analysisJobId
