@@ -33,7 +33,7 @@ class ImageView(PublicAPIView):
         )
         try:
             jpeg = read_rendition(image_id=image_id, rendition=Rendition(rendition))
-        except EventImage.DoesNotExist as error:
+        except (EventImage.DoesNotExist, FileNotFoundError) as error:
             raise NotFound from error
         response = HttpResponse(jpeg, content_type="image/jpeg")
         patch_cache_control(response, private=True, max_age=DAY_SECONDS, immutable=True)

@@ -8,7 +8,8 @@ class PushConfig(AppConfig):
     verbose_name = _("Push notifications")
 
     def ready(self) -> None:
-        # The check imports models, which are not loaded when this module is imported.
+        # Both modules import models, which are not loaded when this module is imported.
+        from watchpost.push import receivers  # noqa: F401 (the import connects them)
         from watchpost.push.checks import check_push_backends
 
         checks.register(check_push_backends, "push", deploy=True)

@@ -31,6 +31,12 @@ def test_missing_rendition_is_rendered_on_request(client, image):
     assert inspect_image(response.content) == ImageInfo(360, 240, "JPEG")
 
 
+def test_image_without_any_stored_file_is_not_found(client, image):
+    Path(image.original.path).unlink()
+
+    assert client.get(build_image_url(image.id, Rendition.FULL)).status_code == 404
+
+
 def test_stored_rendition_is_served_without_the_original(client, image):
     ensure_rendition(image=image, rendition=Rendition.FULL)
     Path(image.original.path).unlink()

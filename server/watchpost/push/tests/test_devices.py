@@ -1,8 +1,12 @@
+from functools import partial
+
 import pytest
 from django.utils import timezone
 
-from watchpost.accounts.tests.factories import UserFactory
+from watchpost.accounts.tests.factories import AuthSessionFactory, UserFactory
+from watchpost.core.tests.concurrency import run_concurrently
 from watchpost.push.models import Device
+from watchpost.push.services import devices
 from watchpost.push.tasks import send_deliveries
 from watchpost.push.tests.factories import DeviceFactory, PushDeliveryFactory
 
@@ -22,6 +26,17 @@ def test_registration_creates_a_device(api_client, user):
     }
     assert response.status_code == 201
     assert response.json().items() >= expected_fields.items()
+
+
+def test_concurrent_registrations_of_one_token_leave_one_device(transactional_db):
+    registrations = [
+        partial(devices.register_device, session=session, push_token="token-1", platform="ios")
+        for session in AuthSessionFactory.create_batch(4)
+    ]
+
+    run_concurrently(registrations)
+
+    assert Device.objects.count() == 1
 
 
 def test_repeated_registration_updates_the_device(api_client):

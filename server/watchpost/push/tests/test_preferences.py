@@ -1,6 +1,9 @@
+from watchpost.accounts.tests.factories import UserFactory
 from watchpost.events.models import EventType
+from watchpost.push.services.preferences import get_preferences, update_preferences
 from watchpost.push.tests.factories import DeviceFactory
-from watchpost.sites.tests.factories import MembershipFactory
+from watchpost.sites.services.invitations import accept_invitation_with_sign_up
+from watchpost.sites.tests.factories import InvitationFactory, MembershipFactory
 
 
 def put_preferences(client, push_enabled=True, **enabled_by_type):
@@ -17,6 +20,21 @@ def test_everything_is_enabled_by_default(api_client):
         "pushEnabled": True,
         "types": [{"type": event_type, "enabled": True} for event_type in EventType.values],
     }
+
+
+def test_claiming_an_unconfirmed_account_restores_the_defaults(db):
+    user = UserFactory(email_confirmed_at=None)
+    default_preferences = get_preferences(user=user)
+    update_preferences(user=user, push_enabled=False, types=[{"type": "running", "enabled": False}])
+
+    accept_invitation_with_sign_up(
+        InvitationFactory(email=user.email),
+        name="Day Operator",
+        password="a new password",
+        client_address="127.0.0.1",
+    )
+
+    assert get_preferences(user=user) == default_preferences
 
 
 def test_update_is_stored(api_client):

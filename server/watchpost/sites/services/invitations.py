@@ -8,6 +8,7 @@ from watchpost.accounts.services import reset_password
 from watchpost.accounts.tasks import enqueue_mail
 from watchpost.sites.mail import send_invitation_mail
 from watchpost.sites.models import Invitation, Membership, get_invitation_expiry
+from watchpost.sites.signals import account_claimed
 
 
 @transaction.atomic
@@ -42,4 +43,5 @@ def accept_invitation_with_sign_up(
     }
     user, _ = User.objects.update_or_create(email=invitation.email, defaults=profile)
     reset_password(user=user, password=password, client_address=client_address)
+    account_claimed.send(User, user=user)
     accept_invitation(invitation)
