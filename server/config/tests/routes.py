@@ -77,7 +77,7 @@ API_ROUTES = [
     Route("PATCH", "/account", rules.ANY_USER, {"name": "Night Operator"}),
     Route("DELETE", "/account", rules.ANY_USER),
     Route("GET", "/sites", rules.ANY_USER),
-    Route("GET", "/messages?camera={camera_id}", rules.ANY_USER),
+    Route("GET", "/messages", rules.ANY_USER),
     Route("GET", "/messages/summary", rules.ANY_USER),
     Route("POST", "/messages/read-all", rules.ANY_USER, {"maxMessageId": "{message_id}"}),
     Route("GET", "/messages/{message_id}", rules.OWNER),

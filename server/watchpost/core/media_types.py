@@ -3,7 +3,7 @@
 import codecs
 from http import HTTPStatus
 
-from asgiref.typing import ASGI3Application, ASGIReceiveCallable, ASGISendCallable, HTTPScope
+from asgiref.typing import ASGI3Application, ASGIReceiveCallable, ASGISendCallable, HTTPScope, Scope
 from django.utils.http import parse_header_parameters
 
 from watchpost.core.asgi import send_client_error
@@ -16,8 +16,9 @@ class MediaTypeMiddleware:
         self._application = application
 
     async def __call__(
-        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+        self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
+        assert scope["type"] == "http"
         media_types = [
             _get_header(scope, b"content-type"),
             *_get_header(scope, b"accept").split(","),
