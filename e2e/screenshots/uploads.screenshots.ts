@@ -80,7 +80,7 @@ test("uploading, paused and cancelled", async ({ page, phone, site, t, captureSc
 test("waiting for a connection and for Wi-Fi", async ({ page, phone, site, t, captureScreen }) => {
   const uploads = await UploadsTab.open(phone, site);
   await phone.openTab("Settings");
-  await page.getByRole("switch", { name: /Wi-Fi|WLAN/ }).click();
+  await page.getByRole("switch", { name: t("settings:wifiOnly") }).click();
   await uploads.setSpeed("fast");
   await uploads.shareVideos(
     createVideoFile(GATE, 120 * MEGABYTE),

@@ -100,12 +100,16 @@ function subscribeToTaps(listener: (payload: PushPayload) => void): Unsubscribe 
   let lastTapKey: string | null = null;
 
   function handleResponse({ notification }: Notifications.NotificationResponse): void {
+    const payload = getPayload(notification);
+    // The response of a local notification is left to the service that posted it.
+    if (!payload) {
+      return;
+    }
     // Without this, a JavaScript reload would report the tap again.
     Notifications.clearLastNotificationResponse();
     // On Android the identifier is the tag, which later notifications reuse.
     const tapKey = `${notification.request.identifier}:${notification.date}`;
-    const payload = getPayload(notification);
-    if (payload && tapKey !== lastTapKey) {
+    if (tapKey !== lastTapKey) {
       lastTapKey = tapKey;
       listener(payload);
     }

@@ -12,11 +12,11 @@ import {
 
 const ICONS: Record<ImportErrorReason, IconName> = {
   permissionDenied: "image-lock-outline",
-  diskFull: "harddisk-remove",
+  diskFull: "database-alert-outline",
   unreadable: "file-alert-outline",
   notVideo: "movie-off-outline",
   empty: "file-alert-outline",
-  tooLarge: "weight",
+  tooLarge: "movie-remove-outline",
   tooLong: "timer-alert-outline",
 };
 
