@@ -21,7 +21,7 @@ export {
   selectListEnd,
 } from "./listStatusSelectors";
 export { loadNextPage, setScrollAnchor, syncInbox } from "./listThunks";
-export { EMPTY_FILTER, isFilterEmpty } from "./messageFilter";
+export { EMPTY_FILTER } from "./messageFilter";
 export { countNewerEntries, type IndexEntry, type MessageIndex } from "./messageIndex";
 export { filterChanged, selectFilter } from "./messageListSlice";
 export {

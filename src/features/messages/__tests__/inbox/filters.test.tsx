@@ -1,11 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createTestServices } from "@test/createTestServices";
 import { buildMessage, buildMessages, buildResolution } from "@test/factories/messages";
 import { buildSite } from "@test/factories/sites";
 import { renderSignedInApp } from "@test/renderApp";
 
-import { findButton, findChip, expectRowCount } from "./inboxQueries";
+import { findButton, findChip, getMessageRows, waitForRowCount } from "./inboxQueries";
 
 async function openCameraSheet({ sites, messages = [] }) {
   const services = createTestServices();
@@ -27,7 +27,7 @@ it("shows the messages of every selected severity", async () => {
   await userEvent.press(await findChip(/Critical/));
   await userEvent.press(await findChip(/Warning/));
 
-  await expectRowCount(2);
+  await waitForRowCount(2);
   expect(screen.queryByRole("button", { name: /^Unread, Info/ })).toBeNull();
 });
 
@@ -97,5 +97,5 @@ it("shows every message again after Reset filters", async () => {
 
   await userEvent.press(await findButton("Reset filters"));
 
-  await expectRowCount(2);
+  await waitFor(() => expect(getMessageRows()).toHaveLength(2));
 });

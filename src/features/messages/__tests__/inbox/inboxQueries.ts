@@ -4,7 +4,7 @@ export function getMessageRows() {
   return screen.queryAllByTestId("message-row");
 }
 
-export async function expectRowCount(rowCount: number) {
+export async function waitForRowCount(rowCount: number) {
   await waitFor(() => expect(getMessageRows()).toHaveLength(rowCount));
 }
 

@@ -4,7 +4,7 @@ import { markMessageRead } from "@/features/messages/state";
 import { buildMessage } from "@test/factories/messages";
 import { renderSignedInApp } from "@test/renderApp";
 
-import { expectRowCount } from "./inboxQueries";
+import { waitForRowCount } from "./inboxQueries";
 
 jest.useFakeTimers({ advanceTimers: true });
 
@@ -48,7 +48,7 @@ it("does not re-render a row when a new message arrives", async () => {
   const { services, getTitle } = await renderObservedRow();
 
   await act(() => services.api.messages.addMessages([buildMessage()]));
-  await expectRowCount(3);
+  await waitForRowCount(3);
 
   expect(getTitle).not.toHaveBeenCalled();
 });

@@ -15,7 +15,7 @@ import { POLL_INTERVAL_MS } from "@/features/messages/state/startMessages";
 import { filterMessages } from "@dev/fakes/api/fakeMessageQuery";
 import { buildMessages } from "@test/factories/messages";
 
-import { flushAsyncWork, getIdsNewestFirst, startInbox, type TestInbox } from "./startInbox";
+import { flushAsyncWork, startInbox, type TestInbox } from "./startInbox";
 
 jest.useFakeTimers();
 

@@ -12,7 +12,7 @@ export const createStyles = defineStyles(({ colors, spacing, radius, shadows }) 
     padding: 10,
     paddingRight: spacing.md,
   },
-  thumbnail: { width: 108, height: 76, borderRadius: radius.thumbnail },
+  thumbnail: { width: 102, height: 76, borderRadius: radius.thumbnail },
   compactThumbnail: { width: 76 },
   texts: { flex: 1, gap: 3 },
   titleLine: { flexDirection: "row", alignItems: "center", gap: 6 },
