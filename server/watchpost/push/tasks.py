@@ -3,7 +3,8 @@ from celery import shared_task
 from watchpost.core.tasks import enqueue_on_commit
 from watchpost.push import notices, outbox
 
-DELIVERIES_PER_TASK = 200
+# Sending is CPU-bound, so the devices of a large site are split among the worker processes.
+DELIVERIES_PER_TASK = 100
 
 
 def enqueue_deliveries(delivery_ids: list[int]) -> None:

@@ -122,3 +122,6 @@ class OAuthHandler(BaseHTTPRequestHandler):
         self.send_response(status_code)
         self.end_headers()
         self.wfile.write(json.dumps(body).encode())
+
+    def log_request(self, code="-", size="-"):
+        """Keep the access log out of standard error."""
