@@ -29,7 +29,8 @@ def close_member_connections(instance: Membership, **kwargs: Any) -> None:
 @receiver(deletion_started, sender=User)
 def delete_messages(instance: Membership | User, **kwargs: Any) -> None:
     """Do the slow part of a deletion before it locks a row that create_messages needs."""
-    instance.messages.all().delete()
+    # The cascade loads every row. The related manager needs its foreign key among the columns.
+    instance.messages.only("user", "membership").delete()
 
 
 @receiver(expired_events_deleted)
