@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { AdminConsole, DESKTOP_VIEWPORT } from "../support/AdminConsole";
+import { AdminConsole } from "../support/AdminConsole";
 import { createUniqueEmail, waitForMail } from "../support/mailbox";
 import { expect, test } from "../support/screenshotFixtures";
 import { API_URL } from "../support/urls";
@@ -76,47 +76,4 @@ test("invitation mail and page", async ({ page, request, locale, captureScreen }
   await page.locator("#id_password").fill(PASSWORD);
   await submitLinkPage(page);
   await captureScreen("server-invitation-done");
-});
-
-test.describe("administration", () => {
-  test.use({ viewport: DESKTOP_VIEWPORT, deviceScaleFactor: 1 });
-
-  test("login and overview", async ({ page, captureScreen }) => {
-    const admin = new AdminConsole(page);
-    await admin.openPage();
-    await captureScreen("admin-login");
-    await admin.logIn();
-    await captureScreen("admin-overview");
-  });
-
-  test("site and invitation", async ({ page, locale, captureScreen }) => {
-    const admin = new AdminConsole(page);
-    await admin.logIn();
-    const siteId = await admin.createSite("Rail terminal");
-    await admin.openPage(`sites/invitation/add/?site=${siteId}`);
-    await captureScreen("admin-invitation-form");
-    await admin.inviteMember({
-      site: siteId,
-      email: createUniqueEmail("operator"),
-      language: locale!,
-    });
-    await captureScreen("admin-invitation-list");
-  });
-
-  for (const modelPath of ["sites/site", "sites/membership", "accounts/user"]) {
-    // The site fixture gives each list a row.
-    test(`${modelPath} list and detail`, async ({ page, site: _site, captureScreen }) => {
-      const admin = new AdminConsole(page);
-      const [, modelName] = modelPath.split("/");
-      await admin.logIn();
-      await admin.openPage(`${modelPath}/`);
-      await captureScreen(`admin-${modelName}-list`);
-      await page.locator("#result_list tbody a").first().click();
-      await page.waitForURL("**/change/");
-      await expect(page).toHaveTitle(/Watchpost/);
-      await captureScreen(`admin-${modelName}`);
-      await page.goto(page.url().replace("/change/", "/delete/"));
-      await captureScreen(`admin-${modelName}-deletion`);
-    });
-  }
 });

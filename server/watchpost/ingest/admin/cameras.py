@@ -1,4 +1,8 @@
+from typing import Any
+
+from django import forms
 from django.contrib import admin
+from django.db import models
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
 
@@ -21,6 +25,14 @@ class CameraAdmin(CascadingDeleteAdmin):
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
+
+    def formfield_for_dbfield(
+        self, db_field: "models.Field[Any, Any]", request: HttpRequest, **kwargs: Any
+    ) -> forms.Field:
+        field: forms.Field = super().formfield_for_dbfield(db_field, request, **kwargs)
+        # The list renders its inputs without a label element.
+        field.widget.attrs["aria-label"] = field.label
+        return field
 
     @admin.display(description=_("site"), ordering="source__site__name")
     def get_site_name(self, camera: Camera) -> str:
