@@ -61,17 +61,29 @@ export function createAppStore(services: Services): StartingStore {
     services,
   };
 
+  /** Never throws, because the splash screen stays until the session has been restored. */
+  function runStartFunction(
+    startFeature: (context: FeatureContext) => Unsubscribe,
+  ): Unsubscribe | null {
+    try {
+      return startFeature(context);
+    } catch (error) {
+      services.crashReporter.recordError(error);
+      return null;
+    }
+  }
+
   async function startFeatures(): Promise<Unsubscribe> {
     // redux-remember discards every action that is dispatched before this one.
     await new Promise((resolve) => {
       listeners.startListening({ type: REMEMBER_REHYDRATED, effect: resolve });
     });
     await store.dispatch(readConnectivity());
-    const stopFunctions = FEATURE_START_FUNCTIONS.map((startFeature) => startFeature(context));
+    const stopFunctions = FEATURE_START_FUNCTIONS.map(runStartFunction);
     await store.dispatch(restoreSession());
     return () => {
       listeners.clearListeners();
-      stopFunctions.forEach((stopFeature) => stopFeature());
+      stopFunctions.forEach((stopFeature) => stopFeature?.());
     };
   }
 

@@ -9,6 +9,7 @@ import { sitesPersistence } from "@/features/sites/state";
 import { uploadsPersistence } from "@/features/uploads/state";
 import type { Services } from "@/services/Services";
 
+import { readStorageItem } from "./readStorageItem";
 import type { PersistedSlice } from "./types";
 
 const STORAGE_KEY_PREFIX = "watchpost.";
@@ -30,10 +31,12 @@ interface StoredItem {
 }
 
 /** Stores each persisted slice, with its version, under a key of its own. */
-export function createPersistenceEnhancer({ storage, crashReporter }: Services): StoreEnhancer {
+export function createPersistenceEnhancer(services: Services): StoreEnhancer {
+  const { crashReporter } = services;
+
   async function readSlice(name: string): Promise<unknown> {
     const slice: PersistedSlice<unknown, unknown> = persistedSlices[name as SliceName];
-    const json = await storage.getItem(STORAGE_KEY_PREFIX + name);
+    const json = await readStorageItem(services, STORAGE_KEY_PREFIX + name);
     if (json === null) {
       return null;
     }
@@ -44,7 +47,7 @@ export function createPersistenceEnhancer({ storage, crashReporter }: Services):
   function writeSlice(name: string, state: unknown): Promise<void> {
     const slice: PersistedSlice<unknown, unknown> = persistedSlices[name as SliceName];
     const item: StoredItem = { version: slice.version, value: slice.toStored(state) };
-    return storage.setItem(STORAGE_KEY_PREFIX + name, JSON.stringify(item));
+    return services.storage.setItem(STORAGE_KEY_PREFIX + name, JSON.stringify(item));
   }
 
   const driver = {
