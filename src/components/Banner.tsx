@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { defineStyles, type Tone, useStyles, useTheme } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { LiveRegion } from "./LiveRegion";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 
@@ -18,15 +19,16 @@ interface BannerProps {
 export function Banner({ icon, tone, title, message, action }: BannerProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const isUrgent = tone === "critical" || tone === "warning";
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
       <Icon name={icon} size={22} color={tone} />
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+        <LiveRegion announcement={isUrgent ? title : undefined} style={styles.texts}>
           <Text variant="captionStrong">{title}</Text>
           {message !== undefined && <Text variant="caption">{message}</Text>}
-        </View>
+        </LiveRegion>
         {action && <TextButton {...action} color={tone} style={styles.action} />}
       </View>
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useIsCompactLayout } from "@/hooks/useIsCompactLayout";
 import { defineStyles, useStyles } from "@/theme";
@@ -19,7 +19,9 @@ interface EmptyStateProps {
 /** Fills its parent when there is nothing to show, or when loading failed. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
-  const isCompact = useIsCompactLayout();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isCompact = useIsCompactLayout() || isLandscape;
   return (
     <View style={styles.container}>
       <View style={styles.ring}>

@@ -8,7 +8,7 @@ export const MAX_FONT_SCALE = 2;
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: "center" | "right";
+  align?: "center";
 }
 
 export function Text({

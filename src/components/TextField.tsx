@@ -4,6 +4,7 @@ import { TextInput, View } from "react-native";
 
 import { defineStyles, fontFamilies, useStyles, useTheme } from "@/theme";
 
+import { FieldErrorText } from "./FieldErrorText";
 import { Icon, type IconName } from "./Icon";
 import { MAX_FONT_SCALE, Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -66,11 +67,7 @@ export function TextField({
           </Touchable>
         )}
       </View>
-      {isInvalid && (
-        <Text role="alert" aria-live="polite" variant="caption" color="critical">
-          {error}
-        </Text>
-      )}
+      {isInvalid && <FieldErrorText>{error}</FieldErrorText>}
       {!isInvalid && hint !== undefined && (
         <Text variant="caption" color="textMuted">
           {hint}

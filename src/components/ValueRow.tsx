@@ -1,25 +1,28 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { defineStyles, fontFamilies, useStyles } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { IconCircle } from "./IconCircle";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 interface ValueRowProps {
   icon: IconName;
   label: string;
   value: string;
-  trailing?: ReactNode;
+  /** Makes the whole row one button. */
+  action?: { icon: IconName; accessibilityLabel: string; onPress: () => void };
 }
 
 /** A label and its value in a ListCard. A value that does not fit moves below the label. */
-export function ValueRow({ icon, label, value, trailing }: ValueRowProps): ReactElement {
+export function ValueRow({ icon, label, value, action }: ValueRowProps): ReactElement {
   const styles = useStyles(createStyles);
-  return (
-    <View style={styles.row}>
+  const content = (
+    <>
       <Icon name={icon} color="textMuted" />
-      <View accessible style={styles.texts}>
+      <View accessible={!action} style={styles.texts}>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
@@ -27,8 +30,17 @@ export function ValueRow({ icon, label, value, trailing }: ValueRowProps): React
           {value}
         </Text>
       </View>
-      {trailing}
-    </View>
+    </>
+  );
+
+  if (!action) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable aria-label={action.accessibilityLabel} onPress={action.onPress} style={styles.row}>
+      {content}
+      <IconCircle icon={action.icon} size={28} />
+    </Touchable>
   );
 }
 

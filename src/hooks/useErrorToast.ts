@@ -2,6 +2,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ApiError } from "@/services/api/ApiError";
+import { getErrorAdviceKey } from "@/services/api/getErrorAdviceKey";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 
 import { useServices } from "./useServices";
@@ -20,8 +21,7 @@ export function useErrorToast(): (error: unknown, failureText: string) => void {
         return;
       }
       reportUnexpectedError(crashReporter, error);
-      const isUnreachable = error instanceof ApiError && error.kind !== "response";
-      toast.showError(`${failureText} ${t(isUnreachable ? "checkConnection" : "tryAgainLater")}`);
+      toast.showError(`${failureText} ${t(getErrorAdviceKey(error))}`);
     },
     [crashReporter, t, toast],
   );

@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { selectUnreadCount } from "@/features/messages/state";
 import { useAppSelector } from "@/store/hooks";
-import { useStyles } from "@/theme";
+import { useStyles, useTheme } from "@/theme";
 
 import { createStyles } from "./tabBar.styles";
 import type { TabParamList } from "./types";
@@ -25,6 +25,7 @@ const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { spacing } = useTheme();
   const unreadCount = useAppSelector(selectUnreadCount);
 
   function openTab(route: { key: string; name: string }): void {
@@ -34,7 +35,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

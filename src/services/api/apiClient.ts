@@ -28,7 +28,8 @@ export interface ApiClientOptions {
 export interface ApiClient {
   /**
    * Sends the access token and renews it after a 401. When the session ends, its requests in flight
-   * reject at once with `isSessionEnded`, so a late response never reaches the next user.
+   * reject at once with `isSessionEnded`, so a late response never reaches the next user. A
+   * request with a `signal` of its own is exempt.
    */
   http: AxiosInstance;
   /** Sends no token. */
@@ -100,7 +101,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   ): Promise<AxiosResponse> {
     function sendWithToken(token: string): Promise<AxiosResponse> {
       const headers = config.headers.concat({ Authorization: `Bearer ${token}` });
-      return sendRequest({ ...config, headers, signal: session.signal });
+      return sendRequest({ ...config, headers, signal: config.signal ?? session.signal });
     }
 
     const accessToken = await session.getAccessToken();

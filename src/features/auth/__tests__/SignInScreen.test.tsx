@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { expireSession } from "@/features/auth/state";
 import { ApiError } from "@/services/api/ApiError";
 import { createTestServices } from "@test/createTestServices";
 import { buildUser } from "@test/factories/users";
+import { pressButton } from "@test/pressButton";
 import { renderApp, renderSignedInApp } from "@test/renderApp";
 import { TEST_PASSWORD } from "@test/startTestStore";
 
@@ -18,7 +19,7 @@ async function renderSignIn() {
 async function submitCredentials({ email = user.email, password = TEST_PASSWORD } = {}) {
   await fireEvent.changeText(await screen.findByLabelText("E-mail"), email);
   await fireEvent.changeText(screen.getByLabelText("Password"), password);
-  await userEvent.press(screen.getByRole("button", { name: "Sign in" }));
+  await pressButton("Sign in");
 }
 
 it("signs in with an address that the keyboard followed with a space", async () => {
@@ -67,7 +68,7 @@ it("ignores the return key while a request is in flight", async () => {
 it("reveals the password on request", async () => {
   await renderSignIn();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Show password" }));
+  await pressButton("Show password");
 
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
 });

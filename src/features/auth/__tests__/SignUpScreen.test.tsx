@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { ApiError } from "@/services/api/ApiError";
 import { FAKE_APP_CONFIG } from "@dev/fakes/api/fakeConfigApi";
 import { buildUser } from "@test/factories/users";
+import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 import { TEST_PASSWORD } from "@test/startTestStore";
 
@@ -10,7 +11,7 @@ const EMAIL = "analyst@example.com";
 
 async function renderSignUp() {
   const { services } = await renderApp();
-  await userEvent.press(await screen.findByRole("button", { name: "Create an account" }));
+  await pressButton("Create an account");
   return services;
 }
 
@@ -21,7 +22,7 @@ async function submitForm({ password = TEST_PASSWORD, acceptsTerms = true } = {}
   if (acceptsTerms) {
     await userEvent.press(screen.getByRole("checkbox"));
   }
-  await userEvent.press(screen.getByRole("button", { name: "Create account" }));
+  await pressButton("Create account");
 }
 
 it("creates the account with a trimmed name", async () => {

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 
 import {
+  deleteAccount,
   expireSession,
   refreshAccount,
   selectAuthStatus,
@@ -100,6 +101,65 @@ describe("sign-out", () => {
     store.dispatch(expireSession());
 
     expect(selectSessionEndReason(store.getState())).toBe("signOut");
+  });
+});
+
+describe("the images of a session that expired in the background", () => {
+  async function expireInBackground() {
+    const app = await startSignedInStore();
+    app.services.appLifecycle.setActive(false);
+    app.store.dispatch(expireSession());
+    app.services.imageCache.clear.mockClear();
+    return app;
+  }
+
+  it("are cleared on return to the foreground", async () => {
+    const { services } = await expireInBackground();
+
+    services.appLifecycle.setActive(true);
+
+    expect(services.imageCache.clear).toHaveBeenCalled();
+  });
+
+  it("are cleared at the next launch", async () => {
+    const app = await expireInBackground();
+
+    await relaunchApp(app);
+
+    expect(app.services.imageCache.clear).toHaveBeenCalled();
+  });
+});
+
+describe("account deletion", () => {
+  it("is not shown as an expiry when a 401 precedes its response", async () => {
+    const { store, services } = await startSignedInStore();
+    services.backend.holdNextResponse("account.delete");
+    void store.dispatch(deleteAccount());
+
+    store.dispatch(expireSession());
+
+    expect(selectSessionEndReason(store.getState())).toBeNull();
+  });
+
+  it("applies that expiry when it fails", async () => {
+    const { store, services } = await startSignedInStore();
+    services.backend.failNextRequest("account.delete");
+    const deletion = store.dispatch(deleteAccount());
+
+    store.dispatch(expireSession());
+    await Promise.allSettled([deletion]);
+
+    expect(selectSessionEndReason(store.getState())).toBe("expired");
+  });
+
+  it("does not hide an expiry that follows its failure", async () => {
+    const { store, services } = await startSignedInStore();
+    services.backend.failNextRequest("account.delete");
+    await Promise.allSettled([store.dispatch(deleteAccount())]);
+
+    store.dispatch(expireSession());
+
+    expect(selectSessionEndReason(store.getState())).toBe("expired");
   });
 });
 

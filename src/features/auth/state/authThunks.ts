@@ -4,8 +4,12 @@ import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { AppThunk } from "@/store/types";
 
 import {
+  deletionFailed,
+  deletionStarted,
   selectCurrentUser,
+  selectPendingDeletion,
   sessionEnded,
+  sessionExpiredDuringDeletion,
   sessionNotFound,
   sessionStarted,
   userUpdated,
@@ -50,7 +54,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 export function expireSession(): AppThunk {
   return (dispatch, getState) => {
-    if (selectCurrentUser(getState()) !== null) {
+    if (selectPendingDeletion(getState()) !== null) {
+      dispatch(sessionExpiredDuringDeletion());
+    } else if (selectCurrentUser(getState()) !== null) {
       dispatch(sessionEnded({ reason: "expired" }));
     }
   };
@@ -96,8 +102,15 @@ export function refreshAccount(): AppThunk<Promise<void>> {
 }
 
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api }) => {
-    await api.account.deleteAccount();
+  return async (dispatch, getState, { api }) => {
+    dispatch(deletionStarted());
+    try {
+      await api.account.deleteAccount();
+    } catch (error) {
+      const hasSessionExpired = selectPendingDeletion(getState())?.hasSessionExpired;
+      dispatch(hasSessionExpired ? sessionEnded({ reason: "expired" }) : deletionFailed());
+      throw error;
+    }
     await dispatch(discardTokens());
     dispatch(sessionEnded({ reason: "accountDeleted" }));
   };

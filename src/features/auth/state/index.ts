@@ -32,14 +32,14 @@ export {
 } from "./fieldRules";
 export { startAuth } from "./startAuth";
 
-const persistedAuth: PersistedSlice<AuthState, Omit<AuthState, "status">> = {
+const persistedAuth: PersistedSlice<AuthState, Pick<AuthState, "user" | "sessionEndReason">> = {
   version: 1,
   toStored: ({ user, sessionEndReason }) => ({
     user,
     // A session can expire during a background task; Sign in explains that at the next launch.
     sessionEndReason: sessionEndReason === "expired" ? sessionEndReason : null,
   }),
-  fromStored: (stored) => ({ ...stored, status: "restoring" }),
+  fromStored: (stored) => ({ ...authSlice.getInitialState(), ...stored }),
 };
 
 export const authReducers = { auth: authSlice.reducer };

@@ -7,7 +7,7 @@ import {
   useForm,
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
 import { ApiError } from "@/services/api/ApiError";
@@ -44,10 +44,7 @@ export function useAuthForm<Values extends FieldValues>(
       form.setError(fieldError.fieldName, { message: fieldError.message }, { shouldFocus: true });
       return;
     }
-    const newFormError = getFormError(error, t);
-    setFormError(newFormError);
-    // iOS has no live regions.
-    AccessibilityInfo.announceForAccessibility(newFormError.title);
+    setFormError(getFormError(error, t));
   }
 
   async function submitValues(values: Values): Promise<void> {

@@ -3,6 +3,7 @@ import { type Control, useController } from "react-hook-form";
 import { Trans, useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FieldErrorText } from "@/components/FieldErrorText";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -62,11 +63,7 @@ export function ConsentField({ control, legalLinks }: ConsentFieldProps): ReactE
           />
         </Text>
       </View>
-      {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="critical">
-          {error.message}
-        </Text>
-      )}
+      {error?.message !== undefined && <FieldErrorText>{error.message}</FieldErrorText>}
     </View>
   );
 }

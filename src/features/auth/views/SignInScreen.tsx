@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { FormCard } from "@/components/FormCard";
-import { FormTextField } from "@/components/FormTextField";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { validateCurrentPassword } from "@/features/auth/state";
@@ -15,6 +14,7 @@ import { useStyles } from "@/theme";
 import { BrandLayout } from "./BrandLayout";
 import { EmailField } from "./EmailField";
 import { FormErrorBanner } from "./FormErrorBanner";
+import { PasswordField } from "./PasswordField";
 import { SessionEndBanner } from "./SessionEndBanner";
 
 export function SignInScreen(): ReactElement {
@@ -41,15 +41,11 @@ export function SignInScreen(): ReactElement {
           onSubmitEditing={() => form.focusField("password")}
           testID="sign-in-email"
         />
-        <FormTextField
+        <PasswordField
           control={form.control}
           name="password"
           validate={validateCurrentPassword}
-          label={t("fields.password")}
-          icon="lock-outline"
-          isPassword
-          autoCapitalize="none"
-          autoCorrect={false}
+
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={form.submitForm}

@@ -13,6 +13,7 @@ import { useSignUpViewModel } from "@/features/auth/viewModels/useSignUpViewMode
 import { ConsentField } from "./ConsentField";
 import { EmailField } from "./EmailField";
 import { FormErrorBanner } from "./FormErrorBanner";
+import { PasswordField } from "./PasswordField";
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation("auth");
@@ -43,16 +44,13 @@ export function SignUpScreen(): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => form.focusField("password")}
         />
-        <FormTextField
+        <PasswordField
           control={form.control}
           name="password"
           validate={validateNewPassword}
-          label={t("fields.password")}
+
           hint={t("fields.passwordHint", { minLength: MIN_PASSWORD_LENGTH })}
-          icon="lock-outline"
-          isPassword
-          autoCapitalize="none"
-          autoCorrect={false}
+
           autoComplete="new-password"
           returnKeyType="done"
         />

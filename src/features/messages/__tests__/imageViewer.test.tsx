@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildImage } from "@test/factories/messages";
+import { pressButton } from "@test/pressButton";
 
-import { openMessageDetail, pressButton } from "./openMessageDetail";
+import { openMessageDetail } from "./openMessageDetail";
 
 const SUBJECT = {
   label: "no_helmet",
@@ -26,6 +27,14 @@ it("opens at the image whose thumbnail was tapped", async () => {
   await pressButton("Image 3 of 3");
 
   expect(screen.getByRole("heading", { name: "3 of 3" })).toBeVisible();
+});
+
+it("tells a screen reader which thumbnail is selected", async () => {
+  await openViewer([buildImage(), buildImage()]);
+
+  await pressButton("Image 2 of 2");
+
+  expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName("Image 2 of 2");
 });
 
 it("labels the subject as soon as the preview has loaded", async () => {

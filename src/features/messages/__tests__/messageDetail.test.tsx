@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildImage } from "@test/factories/messages";
+import { pressButton } from "@test/pressButton";
 
-import { openMessageDetail, pressButton } from "./openMessageDetail";
+import { openMessageDetail } from "./openMessageDetail";
 
 const BOX = { x: 0.4, y: 0.3, width: 0.1, height: 0.4 };
 

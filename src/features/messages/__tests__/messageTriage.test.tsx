@@ -1,8 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildResolution } from "@test/factories/messages";
+import { pressButton } from "@test/pressButton";
 
-import { openMessageDetail, pressButton } from "./openMessageDetail";
+import { openMessageDetail } from "./openMessageDetail";
 
 async function openResolutionSheet() {
   const app = await openMessageDetail();
@@ -23,6 +24,15 @@ it("sends the chosen outcome and the note", async () => {
       note: "A shadow.",
     }),
   );
+});
+
+it("closes the sheet on Android Back", async () => {
+  await openResolutionSheet();
+  const [modal] = screen.container.queryAll(({ type }) => type === "Modal");
+
+  await fireEvent(modal, "requestClose");
+
+  expect(screen.queryByLabelText("Note (optional)")).toBeNull();
 });
 
 it("keeps the note when the sheet is closed and opened again", async () => {
@@ -74,4 +84,14 @@ it("keeps the sheet open with an error when the snooze is not saved", async () =
   await pressButton(/2 hours/);
 
   expect(await screen.findByText("Couldn't save the snooze")).toBeVisible();
+});
+
+it("does not blame the connection when the server fails to save a snooze", async () => {
+  const { services } = await openMessageDetail();
+  services.backend.failNextRequest("snoozes.snoozeCamera");
+
+  await pressButton(/^Snooze/);
+  await pressButton(/2 hours/);
+
+  expect(await screen.findByText("Try again in a moment.")).toBeVisible();
 });

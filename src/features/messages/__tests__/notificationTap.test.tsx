@@ -4,10 +4,9 @@ import { expireSession, signIn } from "@/features/auth/state";
 import { createTestServices, type TestServices } from "@test/createTestServices";
 import { buildMessage } from "@test/factories/messages";
 import { buildPushPayload } from "@test/factories/push";
+import { pressButton } from "@test/pressButton";
 import { renderSignedInApp } from "@test/renderApp";
 import { TEST_PASSWORD } from "@test/startTestStore";
-
-import { pressButton } from "./openMessageDetail";
 
 async function tapNotification(services: TestServices, messageId: string) {
   await act(() => services.push.emitTap(buildPushPayload({ messageId })));
@@ -32,6 +31,17 @@ it("puts the Inbox beneath the message, whichever tab was open", async () => {
   await pressButton("Back");
 
   expect(screen.getByRole("tab", { name: /Inbox/ })).toBeSelected();
+});
+
+it("hides an open dialog, which would cover the message", async () => {
+  const message = buildMessage();
+  const { services } = await renderSignedInApp({ messages: [message] });
+  await userEvent.press(screen.getByRole("tab", { name: "Settings" }));
+  await pressButton("Sign out");
+
+  await tapNotification(services, message.id);
+
+  expect(screen.queryByText("Sign out?", { includeHiddenElements: true })).toBeNull();
 });
 
 it("opens a message that was tapped while signed out after sign-in", async () => {
@@ -62,6 +72,15 @@ it("explains that a deleted message is not available", async () => {
   await tapNotification(services, "999999");
 
   expect(await screen.findByText("This message isn't available")).toBeVisible();
+});
+
+it("does not send a crash report for a deleted message", async () => {
+  const { services } = await renderSignedInApp();
+
+  await tapNotification(services, "999999");
+  await screen.findByText("This message isn't available");
+
+  expect(services.crashReporter.recordedErrors).toEqual([]);
 });
 
 it("requests the message again after a server error", async () => {

@@ -4,10 +4,6 @@ import type { Message } from "@/services/api/schema";
 import { buildMessage } from "@test/factories/messages";
 import { renderSignedInApp } from "@test/renderApp";
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 /** Renders the app with one message and opens it from the Inbox. */
 export async function openMessageDetail(overrides: Partial<Message> = {}) {
   const message = buildMessage(overrides);

@@ -1,7 +1,9 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { endSnooze, selectActiveSnoozes, snoozeCamera } from "@/features/push/state";
 import { useServices } from "@/hooks/useServices";
+import { getErrorAdviceKey } from "@/services/api/getErrorAdviceKey";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { Snooze, SnoozeDuration } from "@/services/api/schema";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -13,7 +15,8 @@ export interface CameraSnoozeViewModel {
   isSheetVisible: boolean;
   /** The choice that is being saved. */
   pendingChoice: SnoozeChoice | null;
-  hasFailed: boolean;
+  /** What to do after a failed attempt. It is shown in the sheet, which would cover a toast. */
+  errorMessage: string | null;
   openSheet: () => void;
   closeSheet: () => void;
   saveChoice: (choice: SnoozeChoice) => Promise<void>;
@@ -21,14 +24,16 @@ export interface CameraSnoozeViewModel {
 
 export function useCameraSnoozeViewModel(cameraId: string): CameraSnoozeViewModel {
   const dispatch = useAppDispatch();
+  const { t } = useTranslation();
   const { crashReporter, haptics } = useServices();
   const snoozes = useAppSelector(selectActiveSnoozes);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [pendingChoice, setPendingChoice] = useState<SnoozeChoice | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function saveChoice(choice: SnoozeChoice): Promise<void> {
     setPendingChoice(choice);
+    setErrorMessage(null);
     try {
       if (choice === "end") {
         await dispatch(endSnooze(cameraId));
@@ -39,7 +44,7 @@ export function useCameraSnoozeViewModel(cameraId: string): CameraSnoozeViewMode
       setIsSheetVisible(false);
     } catch (error) {
       reportUnexpectedError(crashReporter, error);
-      setHasFailed(true);
+      setErrorMessage(t(getErrorAdviceKey(error)));
     }
     setPendingChoice(null);
   }
@@ -48,9 +53,9 @@ export function useCameraSnoozeViewModel(cameraId: string): CameraSnoozeViewMode
     snooze: snoozes.find((snooze) => snooze.cameraId === cameraId),
     isSheetVisible,
     pendingChoice,
-    hasFailed,
+    errorMessage,
     openSheet() {
-      setHasFailed(false);
+      setErrorMessage(null);
       setIsSheetVisible(true);
     },
     closeSheet: () => setIsSheetVisible(false),

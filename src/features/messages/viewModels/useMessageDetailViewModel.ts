@@ -30,17 +30,21 @@ export function useMessageDetailViewModel(messageId: string): MessageDetailViewM
   const { crashReporter } = useServices();
   const message = useAppSelector((state) => selectMessageById(state, messageId));
   const isOnline = useAppSelector(selectIsOnline);
-  const [requestStatus, setRequestStatus] = useState<"pending" | "answered" | "failed">("pending");
+  const [requestStatus, setRequestStatus] = useState<"pending" | "completed" | "failed">("pending");
   const [imageIndex, selectImage] = useState(0);
   const imageSharing = useImageSharing(message, imageIndex);
   const isLoaded = message !== undefined;
 
   const loadMessage = useCallback(() => {
     dispatch(fetchMessage(messageId)).then(
-      () => setRequestStatus("answered"),
+      () => setRequestStatus("completed"),
       (error: unknown) => {
+        if (error instanceof ApiError && error.status === 404) {
+          setRequestStatus("completed");
+          return;
+        }
         reportUnexpectedError(crashReporter, error);
-        setRequestStatus(error instanceof ApiError && error.status === 404 ? "answered" : "failed");
+        setRequestStatus("failed");
       },
     );
   }, [crashReporter, dispatch, messageId]);
@@ -61,7 +65,7 @@ export function useMessageDetailViewModel(messageId: string): MessageDetailViewM
   useEffect(() => () => void dispatch(messageClosed(messageId)), [dispatch, messageId]);
 
   function getUnavailableReason(): UnavailableReason {
-    if (requestStatus === "answered") {
+    if (requestStatus === "completed") {
       return "notFound";
     }
     if (!isOnline) {

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { expireSession } from "@/features/auth/state";
+import { pressButton } from "@test/pressButton";
 
-import { pressButton, renderSettings } from "./renderSettings";
+import { renderSettings } from "./renderSettings";
 
 async function renderAccountAndEnterName(name = "Night Operator") {
   const app = await renderSettings();

@@ -1,8 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { createTestServices } from "@test/createTestServices";
+import { pressButton } from "@test/pressButton";
 
-import { pressButton, renderSettings } from "./renderSettings";
+import { renderSettings } from "./renderSettings";
 
 async function renderNotificationSettings(services = createTestServices()) {
   await renderSettings({ services });

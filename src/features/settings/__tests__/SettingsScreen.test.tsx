@@ -2,8 +2,9 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { selectIsWifiOnly } from "@/features/settings/state";
 import { createTestServices } from "@test/createTestServices";
+import { pressButton } from "@test/pressButton";
 
-import { pressButton, renderSettings } from "./renderSettings";
+import { renderSettings } from "./renderSettings";
 
 function renderWithDeniedPermission() {
   const services = createTestServices();

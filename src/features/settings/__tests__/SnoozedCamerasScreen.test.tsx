@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { createTestServices } from "@test/createTestServices";
 import { buildSnooze } from "@test/factories/push";
+import { pressButton } from "@test/pressButton";
 
-import { pressButton, renderSettings } from "./renderSettings";
+import { renderSettings } from "./renderSettings";
 
 const END_BUTTON_NAME = "End the snooze of North fence";
 

@@ -2,8 +2,9 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { markMessageRead } from "@/features/messages/state";
 import { buildMessage } from "@test/factories/messages";
+import { pressButton } from "@test/pressButton";
 
-import { pressButton, renderSettings } from "./renderSettings";
+import { renderSettings } from "./renderSettings";
 
 describe("Sign out", () => {
   async function renderWithPendingChanges() {
@@ -30,6 +31,18 @@ describe("Sign out", () => {
       { read: true },
       { read: true },
     ]);
+  });
+
+  it("can be cancelled while a change is waiting for its response", async () => {
+    const services = await renderWithPendingChanges();
+    const releaseResponse = services.backend.holdNextResponse("messages.markRead");
+    services.backend.isServerReachable = true;
+    await confirmSignOut();
+
+    await pressButton("Cancel");
+    await act(releaseResponse);
+
+    expect(services.api.auth.state.hasTokens).toBe(true);
   });
 
   it("says how many changes would be lost", async () => {

@@ -1,8 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
+import { UPLOAD_ABORT_TIMEOUT_MS } from "@/features/settings/viewModels/useSignOutViewModel";
+import { pressButton } from "@test/pressButton";
 import { renderUploadAt30Percent } from "@test/uploads/renderUploads";
-
-import { pressButton } from "./renderSettings";
 
 jest.useFakeTimers();
 
@@ -26,4 +26,14 @@ it("aborts the upload on the server", async () => {
 
   await screen.findByRole("heading", { name: "Sign in" });
   expect(app.server.remoteUploads.size).toBe(0);
+});
+
+it("signs out although the abort gets no response", async () => {
+  const { services } = await openSignOutDialogDuringUpload();
+  jest.spyOn(services.api.uploads, "abortUpload").mockReturnValue(new Promise(() => undefined));
+
+  await userEvent.press(screen.getByTestId("sign-out-confirm"));
+  await act(() => jest.advanceTimersByTimeAsync(UPLOAD_ABORT_TIMEOUT_MS));
+
+  expect(screen.getByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { deleteAccount } from "@/features/auth/state";
 import { useServices } from "@/hooks/useServices";
-import { ApiError } from "@/services/api/ApiError";
+import { getErrorAdviceKey } from "@/services/api/getErrorAdviceKey";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import { useAppDispatch } from "@/store/hooks";
 
@@ -24,8 +24,7 @@ export function useDeleteAccountViewModel(closeDialog: () => void): DeleteAccoun
 
   function showError(error: unknown): void {
     reportUnexpectedError(crashReporter, error);
-    const isUnreachable = error instanceof ApiError && error.kind !== "response";
-    setErrorMessage(t(isUnreachable ? "checkConnection" : "tryAgainLater"));
+    setErrorMessage(t(getErrorAdviceKey(error)));
     setIsBusy(false);
   }
 

@@ -12,6 +12,7 @@ export function SignOutDialog({ isVisible, onClose }: OverlayProps): ReactElemen
   const {
     isOnline,
     isBusy,
+    canCancel,
     unfinishedUploadCount,
     unsentChangeCount,
     confirmSignOut,
@@ -51,7 +52,7 @@ export function SignOutDialog({ isVisible, onClose }: OverlayProps): ReactElemen
       <Button
         label={t("common:cancel")}
         variant="secondary"
-        isDisabled={isBusy}
+        isDisabled={!canCancel}
         onPress={cancelSignOut}
       />
     </Dialog>

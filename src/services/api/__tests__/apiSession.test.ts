@@ -1,5 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
+import { createAccountApi } from "@/services/api/accountApi";
 import { createTestApiClient } from "@test/createTestApiClient";
 
 const EXPIRED_TOKENS = { accessToken: "expired-access", refreshToken: "first-refresh" };
@@ -115,6 +116,19 @@ describe("a request that outlives its session", () => {
     client.endSession();
 
     await expect(request).rejects.toMatchObject({ isSessionEnded: true });
+  });
+
+  it("receives its response when it deletes the account", async () => {
+    const { client, routes } = await createClientWithExpiredToken();
+    routes["/account"] = () => ({ status: 204 });
+    routes["/auth/refresh"] = () => ({ status: 401 });
+    const releaseResponses = holdResponses(routes, "/account");
+    const deletion = createAccountApi(client).deleteAccount();
+
+    await Promise.allSettled([client.http.get("/sites")]);
+    releaseResponses();
+
+    await expect(deletion).resolves.toBeUndefined();
   });
 
   it.each([200, 401])(

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { IconCircle } from "@/components/IconCircle";
-import { Touchable } from "@/components/Touchable";
 import { ValueRow } from "@/components/ValueRow";
 import { useCameraSnoozeViewModel } from "@/features/messages/viewModels/useCameraSnoozeViewModel";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -22,14 +20,16 @@ export function CameraRow({ cameraId, cameraName }: CameraRowProps): ReactElemen
 
   return (
     <>
-      <Touchable aria-label={t("snooze.title", { cameraName })} onPress={viewModel.openSheet}>
-        <ValueRow
-          icon="cctv"
-          label={t("facts.camera")}
-          value={cameraName}
-          trailing={<IconCircle icon="bell-sleep-outline" size={28} />}
-        />
-      </Touchable>
+      <ValueRow
+        icon="cctv"
+        label={t("facts.camera")}
+        value={cameraName}
+        action={{
+          icon: "bell-sleep-outline",
+          accessibilityLabel: t("snooze.title", { cameraName }),
+          onPress: viewModel.openSheet,
+        }}
+      />
       {viewModel.snooze && (
         <ValueRow
           icon="bell-sleep"

@@ -11,6 +11,7 @@ import { fitImage, type Size } from "@/features/messages/state/imageGeometry";
 import { createStyles } from "@/features/messages/styles/detail/carouselPage.styles";
 import type { ImageFailures } from "@/features/messages/viewModels/useImageFailures";
 import { DetectionOverlay } from "@/features/messages/views/images/DetectionOverlay";
+import { useIsCompactLayout } from "@/hooks/useIsCompactLayout";
 import type { MessageImage, Severity } from "@/services/api/schema";
 import { useStyles } from "@/theme";
 
@@ -34,6 +35,7 @@ export function CarouselPage({
   const styles = useStyles(createStyles);
   const { t } = useTranslation(["detail", "common"]);
   const [isLoaded, setIsLoaded] = useState(false);
+  const isCompact = useIsCompactLayout();
   const imageSize = fitImage(image, size);
 
   if (failures.failedUrls.includes(image.previewUrl)) {
@@ -42,8 +44,8 @@ export function CarouselPage({
         {/* Offline, the Inbox has usually cached the thumbnail. */}
         <CameraImage image={image} rendition="thumbnail" style={StyleSheet.absoluteFill} />
         <View style={styles.failure}>
-          <Icon name="image-broken-variant" size={32} color="onImage" />
-          <Text variant="rowTitle" color="onImage" align="center">
+          {!isCompact && <Icon name="image-broken-variant" size={32} color="onImage" />}
+          <Text variant="rowTitle" color="onImage" align="center" maxFontSizeMultiplier={1.3}>
             {t("image.loadFailed")}
           </Text>
           <Button

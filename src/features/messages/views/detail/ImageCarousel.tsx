@@ -38,9 +38,9 @@ export function ImageCarousel({
   const { spacing } = useTheme();
   const { t } = useTranslation("detail");
   const failures = useImageFailures(message.id);
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   // The shorter side, so that the pages keep their offset while the viewer above them rotates.
-  const width = Math.min(window.width, window.height) - 2 * spacing.lg;
+  const width = Math.min(windowSize.width, windowSize.height) - 2 * spacing.lg;
   const pageSize = { width, height: getPageHeight(message, width) };
   const { images } = message;
 

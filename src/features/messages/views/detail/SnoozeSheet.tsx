@@ -21,10 +21,10 @@ interface SnoozeSheetProps {
 }
 
 export function SnoozeSheet({ cameraName, viewModel }: SnoozeSheetProps): ReactElement {
-  const { t } = useTranslation(["detail", "common"]);
+  const { t } = useTranslation("detail");
   const { formatTime } = useFormatters();
   const now = useNow();
-  const { pendingChoice, saveChoice } = viewModel;
+  const { pendingChoice, errorMessage, saveChoice } = viewModel;
 
   return (
     <BottomSheet
@@ -33,12 +33,12 @@ export function SnoozeSheet({ cameraName, viewModel }: SnoozeSheetProps): ReactE
       onClose={viewModel.closeSheet}
     >
       <Text color="textMuted">{t("snooze.explanation")}</Text>
-      {viewModel.hasFailed && (
+      {errorMessage !== null && (
         <Banner
           icon="alert-circle"
           tone="critical"
           title={t("snooze.failed")}
-          message={t("common:checkConnection")}
+          message={errorMessage}
         />
       )}
       <ListCard>
@@ -61,6 +61,7 @@ export function SnoozeSheet({ cameraName, viewModel }: SnoozeSheetProps): ReactE
           icon="bell-ring-outline"
           label={t("snooze.end")}
           isBusy={pendingChoice === "end"}
+          isDisabled={pendingChoice !== null}
           onPress={() => saveChoice("end")}
         />
       )}

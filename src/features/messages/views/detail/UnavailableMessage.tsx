@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
-import { Skeleton } from "@/components/Skeleton";
 import type { UnavailableReason } from "@/features/messages/viewModels/useMessageDetailViewModel";
-import { useTheme } from "@/theme";
 
-const SKELETON_HEIGHTS = [200, 96, 136];
+import { MessageSkeleton } from "./MessageSkeleton";
 
 const ICONS = {
   notFound: "email-remove-outline",
@@ -22,21 +19,9 @@ interface UnavailableMessageProps {
 
 export function UnavailableMessage({ reason, onRetry }: UnavailableMessageProps): ReactElement {
   const { t } = useTranslation(["detail", "common"]);
-  const { radius, spacing } = useTheme();
 
   if (reason === "loading") {
-    return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t("common:loading")}
-        style={{ gap: spacing.md }}
-      >
-        {SKELETON_HEIGHTS.map((height) => (
-          <Skeleton key={height} height={height} borderRadius={radius.card} />
-        ))}
-      </View>
-    );
+    return <MessageSkeleton />;
   }
   return (
     <EmptyState

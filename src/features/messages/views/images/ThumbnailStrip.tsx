@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { CameraImage } from "@/components/CameraImage";
 import { Touchable } from "@/components/Touchable";
@@ -25,12 +26,16 @@ export function ThumbnailStrip({
 }: ThumbnailStripProps): ReactElement | null {
   const styles = useStyles(createStyles);
   const { t } = useTranslation("detail");
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // Keeps the selected thumbnail in view, with its predecessor before it.
   useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedIndex - 1) * THUMBNAIL_CELL_WIDTH });
-  }, [selectedIndex]);
+    scrollView.current?.scrollTo({
+      x: Math.max(0, selectedIndex - 1) * THUMBNAIL_CELL_WIDTH,
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, selectedIndex]);
 
   if (images.length < 2) {
     return null;
@@ -46,6 +51,7 @@ export function ThumbnailStrip({
         <Touchable
           key={image.id}
           aria-label={t("image.label", { position: index + 1, total: images.length })}
+          accessibilityState={{ selected: index === selectedIndex }}
           onPress={() => onPressImage(index)}
           style={[styles.cell, index === selectedIndex && styles.selectedCell]}
         >
