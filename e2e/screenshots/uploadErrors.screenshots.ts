@@ -1,5 +1,5 @@
 import type { UploadError } from "@/features/uploads/state/Upload";
-import type { ImportError } from "@/features/uploads/state/videoImportSlice";
+import type { ImportError } from "@/features/uploads/state/videoImport/videoImportSlice";
 
 import { expect, test } from "../support/screenshotFixtures";
 import { createVideoFile, MEGABYTE, UploadsTab } from "../support/UploadsTab";

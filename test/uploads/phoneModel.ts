@@ -14,6 +14,17 @@ import { disk, type FileData } from "./fileSystemModel";
 import { startUploadDriver } from "./uploadDriver";
 import { type NativeRequest, nativeRequests } from "./uploadTaskModel";
 
+jest.mock("expo-file-system", () => jest.requireActual("@test/uploads/fileSystemModel"));
+jest.mock(
+  "react-native-background-actions",
+  () => jest.requireActual("@test/uploads/backgroundActionsModel").backgroundService,
+);
+jest.mock("expo-background-task", () => ({
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
+jest.mock("expo-task-manager", () => ({}));
+
 export const MEGABYTE = 1024 ** 2;
 export const GIGABYTE = 1024 ** 3;
 const OKHTTP_IDLE_TIMEOUT_MS = 60_000;
@@ -64,12 +75,13 @@ export async function startPhoneModel() {
         ? Math.min(remainingBytes, request.body.size - request.bytesSent)
         : 0;
       // URLSession works through its queue, while OkHttp's connections share the link.
-      const share = isIos ? byteCount : Math.min(byteCount, link.bytesPerSec / 2);
-      remainingBytes -= share;
-      request.bytesSent += share;
-      request.idleMs = share > 0 ? 0 : request.idleMs + 1_000;
-      link.cellularBytes += services.network.getCurrentNetworkType() === "cellular" ? share : 0;
-      if (share > 0) {
+      const sentByteCount = isIos ? byteCount : Math.min(byteCount, link.bytesPerSec / 2);
+      remainingBytes -= sentByteCount;
+      request.bytesSent += sentByteCount;
+      request.idleMs = sentByteCount > 0 ? 0 : request.idleMs + 1_000;
+      link.cellularBytes +=
+        services.network.getCurrentNetworkType() === "cellular" ? sentByteCount : 0;
+      if (sentByteCount > 0) {
         undeliveredEvents.push(() => request.callbacks?.onProgress(request.bytesSent));
       }
       if (request.bytesSent === request.body.size) {

@@ -1,6 +1,7 @@
 import { setMaxListeners } from "node:events";
 
 import type { UploadOptions } from "expo-file-system";
+import { Platform } from "react-native";
 
 /** A request that the platform's HTTP client holds. It advances without JavaScript. */
 export interface NativeRequest {
@@ -22,7 +23,13 @@ export const nativeRequests = new Set<NativeRequest>();
 
 beforeEach(() => nativeRequests.clear());
 
-/** Models expo-file-system's UploadTask. */
+function cancelRequestsTo(url: string) {
+  [...nativeRequests]
+    .filter((request) => request.url === url)
+    .forEach((request) => nativeRequests.delete(request));
+}
+
+/** Models expo-file-system's UploadTask, with the changes in patches/. */
 export function createUploadTask(body: NativeRequest["body"], url: string, options: UploadOptions) {
   function uploadAsync() {
     return new Promise<{ status: number }>((resolve, reject) => {
@@ -31,6 +38,9 @@ export function createUploadTask(body: NativeRequest["body"], url: string, optio
         options.onProgress?.({ bytesSent, totalBytes: body.size });
       const callbacks = { onProgress, resolve, reject };
       const request: NativeRequest = { url, options, body, bytesSent: 0, idleMs: 0, callbacks };
+      if (Platform.OS === "ios") {
+        cancelRequestsTo(url);
+      }
       nativeRequests.add(request);
       if (options.signal) {
         // All of an upload's requests share one signal, which exceeds Node's warning threshold.

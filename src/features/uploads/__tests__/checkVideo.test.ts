@@ -1,7 +1,7 @@
 import type { IncomingVideo } from "@/services/device/uploads/IncomingVideo";
 import { buildIncomingVideo } from "@test/factories/uploads";
 
-import { getRejectionReason, getVideoMetadata } from "../state/checkVideo";
+import { getRejectionReason, getVideoMetadata } from "../state/videoImport/checkVideo";
 
 type Overrides = Partial<IncomingVideo>;
 

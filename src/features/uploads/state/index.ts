@@ -2,13 +2,13 @@ import type { PersistedSlice } from "@/store/types";
 
 import { transfersSlice } from "./transfersSlice";
 import { uploadsSlice, type UploadsState } from "./uploadsSlice";
-import { videoImportSlice } from "./videoImportSlice";
+import { videoImportSlice } from "./videoImport/videoImportSlice";
 
 export { resumeUploadsInBackground } from "./background/resumeUploadsInBackground";
 export { selectUnfinishedUploadCount } from "./selectors";
 export { startUploads } from "./startUploads";
 export { cancelUnfinishedUploads } from "./uploadThunks";
-export { selectIsUploadsTabRequested, uploadsTabOpened } from "./videoImportSlice";
+export { selectIsUploadsTabRequested, uploadsTabOpened } from "./videoImport/videoImportSlice";
 
 const persistedUploads: PersistedSlice<UploadsState, UploadsState> = {
   version: 1,

@@ -11,16 +11,16 @@ import { startUploadNotifications } from "./background/startUploadNotifications"
 import { startScheduler } from "./scheduler/startScheduler";
 import { selectPendingAborts, selectQueue, selectUnfinishedUploads } from "./selectors";
 import { reconcileUploads, sendPendingAborts } from "./uploadThunks";
-import { uploadsTabRequested } from "./videoImportSlice";
-import { importPendingSelection, importSelection } from "./videoImportThunks";
+import { uploadsTabRequested } from "./videoImport/videoImportSlice";
+import { importPendingSelection, importSelection } from "./videoImport/videoImportThunks";
 
-const isSyncOpportunity = isAnyOf(sessionStarted, appActivityChanged, networkTypeChanged);
+const triggersServerSync = isAnyOf(sessionStarted, appActivityChanged, networkTypeChanged);
 
 function selectReferencedLocalUris(state: RootState): string[] {
   return selectUnfinishedUploads(state).map(({ localUri }) => localUri);
 }
 
-/** Deletes a video as soon as its upload is finished or discarded, and leftovers at launch. */
+/** Deletes a video once its upload is finished or discarded, and unreferenced files at launch. */
 function startFileCleanup({ getState, startListening, services }: FeatureContext): void {
   const { videoStorage } = services.uploads;
   try {
@@ -42,7 +42,7 @@ function startFileCleanup({ getState, startListening, services }: FeatureContext
 
 function startServerSync({ dispatch, startListening }: FeatureContext): void {
   startListening({
-    predicate: (action, state) => isSyncOpportunity(action) && selectCurrentUser(state) !== null,
+    predicate: (action, state) => triggersServerSync(action) && selectCurrentUser(state) !== null,
     async effect() {
       await Promise.all([dispatch(sendPendingAborts()), dispatch(reconcileUploads())]);
     },

@@ -7,7 +7,7 @@ import {
   type ImportError,
   importErrorDismissed,
   selectImportError,
-} from "../state/videoImportSlice";
+} from "../state/videoImport/videoImportSlice";
 
 export type ImportErrorReason = ImportError["reason"];
 

@@ -6,7 +6,7 @@ import { selectIsOnline } from "@/features/connectivity/state";
 import { useAppSelector } from "@/store/hooks";
 
 import { selectListedUploadIds, selectUploadCounts } from "../state/selectors";
-import { selectIsPicking } from "../state/videoImportSlice";
+import { selectIsPicking } from "../state/videoImport/videoImportSlice";
 import { type CancelConfirmation, useCancelConfirmation } from "./useCancelConfirmation";
 import { useVideoSourceSheet, type VideoSourceSheetModel } from "./useVideoSourceSheet";
 

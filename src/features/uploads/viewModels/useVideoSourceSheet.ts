@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 
 import { useAppDispatch } from "@/store/hooks";
 
-import { pickVideos } from "../state/videoImportThunks";
+import { pickVideos } from "../state/videoImport/videoImportThunks";
 
 export interface VideoSourceSheetModel {
   isVisible: boolean;

@@ -21,8 +21,8 @@ interface SharePlatform {
   watchForShares(requestShare: (url: string) => void): { remove(): void };
   /** Returns the library's copy of a shared file, or null when it made none. */
   findCopy(path: string): File | null;
-  /** Deletes what the library has written, other than the copies at `deliveredUris`. */
-  deleteLeftovers(deliveredUris: string[]): void;
+  /** Deletes what the library has written, other than the videos of `selection`. */
+  deleteUnusedFiles(selection: VideoSelection): void;
 }
 
 /**
@@ -54,7 +54,7 @@ function createShareReceiver(platform: SharePlatform): ShareReceiver {
           listener(selection);
           nativeError = "";
           void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-          platform.deleteLeftovers(selection.videos.map(({ uri }) => uri));
+          platform.deleteUnusedFiles(selection);
         }),
         platform.watchForShares((url) => ShareIntentModule?.getShareIntent(url)),
       ];
@@ -80,8 +80,8 @@ export function createIosShareReceiver(): ShareReceiver {
     },
     findCopy: (path) => new File(path),
     // Thumbnails, and the copies of shares that never reached the app. Dot files belong to iOS.
-    deleteLeftovers(deliveredUris) {
-      const deliveredNames = deliveredUris.map((uri) => new File(uri).name);
+    deleteUnusedFiles({ videos }) {
+      const deliveredNames = videos.map(({ uri }) => new File(uri).name);
       Object.values(Paths.appleSharedContainers)
         .flatMap((container) => container.list())
         .filter(
@@ -98,7 +98,7 @@ export function createIosShareReceiver(): ShareReceiver {
 export function createAndroidShareReceiver(): ShareReceiver {
   const shareCache = new Directory(Paths.cache, SHARE_CACHE_NAME);
   return createShareReceiver({
-    // A share that creates the activity waits for a request; a running activity emits it at once.
+    // With patches/, every share waits for a request. The activity resumes after each new intent.
     watchForShares(requestShare) {
       requestShare("");
       return AppState.addEventListener("change", () => requestShare(""));
@@ -114,9 +114,13 @@ export function createAndroidShareReceiver(): ShareReceiver {
       return file.uri.startsWith(shareCache.uri) ? file : null;
     },
     // Each copy has a directory of its own, in which a failed copy leaves a partial file.
-    deleteLeftovers(deliveredUris) {
+    deleteUnusedFiles({ videos, failure }) {
+      if (failure === null) {
+        // Any other directory belongs to a share that is still being copied or imported.
+        return;
+      }
       (shareCache.exists ? shareCache.list() : [])
-        .filter((entry) => !deliveredUris.some((uri) => uri.startsWith(entry.uri)))
+        .filter((entry) => !videos.some(({ uri }) => uri.startsWith(entry.uri)))
         .forEach((entry) => entry.delete());
     },
   });

@@ -5,7 +5,7 @@ import { isCausedByFullDisk } from "./diskSpace";
 import { deleteIfExists, getVideoFile } from "./expoVideoStorage";
 import type { PartRequest } from "./PartTransferService";
 
-export const BLOCK_SIZE_BYTES = 2 * 1024 * 1024;
+const BLOCK_SIZE_BYTES = 2 * 1024 * 1024;
 
 async function withOpenFile(
   file: File,

@@ -6,7 +6,7 @@ import { reconcileUploads, sendPendingAborts } from "../uploadThunks";
 import { selectIsJavaScriptRequired } from "./backgroundSelectors";
 
 /** Android ends a background task after 10 minutes. */
-export const MAX_TASK_DURATION_MS = 9 * 60_000;
+const MAX_TASK_DURATION_MS = 9 * 60_000;
 const POLL_INTERVAL_MS = 1_000;
 
 /** The body of the periodic background task. The scheduler works while this is pending. */

@@ -4,7 +4,7 @@ import type { FeatureContext, RootState } from "@/store/types";
 
 import { selectUploadById } from "../selectors";
 import { uploadTransitioned } from "../uploadsSlice";
-import { uploadsTabRequested } from "../videoImportSlice";
+import { uploadsTabRequested } from "../videoImport/videoImportSlice";
 import { selectIsJavaScriptRequired } from "./backgroundSelectors";
 import {
   buildFailureNotification,

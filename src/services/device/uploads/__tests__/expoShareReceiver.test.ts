@@ -1,5 +1,6 @@
 import * as Linking from "expo-linking";
 import { ShareIntentModule } from "expo-share-intent";
+import { AppState } from "react-native";
 
 import { disk } from "@test/uploads/fileSystemModel";
 
@@ -118,6 +119,26 @@ describe("Android", () => {
     collectSelections(createAndroidShareReceiver());
 
     expect(nativeModule.getShareIntent).toHaveBeenCalled();
+  });
+
+  it("requests a share that resumes the running app", () => {
+    collectSelections(createAndroidShareReceiver());
+    nativeModule.getShareIntent.mockClear();
+
+    jest.mocked(AppState.addEventListener).mock.calls[0][1]("active");
+
+    expect(nativeModule.getShareIntent).toHaveBeenCalled();
+  });
+
+  it("keeps the copy of a second share that is in progress", () => {
+    const secondCopyUri = "file:///cache/expo-share-intent/2/dock.mp4";
+    disk.files.set("file:///cache/expo-share-intent/1/gate.mp4", { size: 2_000 });
+    disk.files.set(secondCopyUri, { size: 1_000 });
+    collectSelections(createAndroidShareReceiver());
+
+    shareFile("/cache/expo-share-intent/1/gate.mp4");
+
+    expect(disk.files.has(secondCopyUri)).toBe(true);
   });
 
   it("finds a copy whose name contains URI delimiters", () => {

@@ -2,16 +2,6 @@ import { backgroundService } from "@test/uploads/backgroundActionsModel";
 import { MEGABYTE, startPhoneModel } from "@test/uploads/phoneModel";
 import { nativeRequests } from "@test/uploads/uploadTaskModel";
 
-jest.mock("expo-file-system", () => jest.requireActual("@test/uploads/fileSystemModel"));
-jest.mock(
-  "react-native-background-actions",
-  () => jest.requireActual("@test/uploads/backgroundActionsModel").backgroundService,
-);
-jest.mock("expo-background-task", () => ({
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
-jest.mock("expo-task-manager", () => ({}));
 jest.useFakeTimers();
 
 /** The upload has ten parts and takes 20 seconds. */

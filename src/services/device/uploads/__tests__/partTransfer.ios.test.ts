@@ -6,16 +6,6 @@ import { nativeRequests } from "@test/uploads/uploadTaskModel";
 
 import { IOS_RESERVED_DISK_BYTES } from "../expoPartTransfer";
 
-jest.mock("expo-file-system", () => jest.requireActual("@test/uploads/fileSystemModel"));
-jest.mock(
-  "react-native-background-actions",
-  () => jest.requireActual("@test/uploads/backgroundActionsModel").backgroundService,
-);
-jest.mock("expo-background-task", () => ({
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
-jest.mock("expo-task-manager", () => ({}));
 jest.useFakeTimers();
 
 const TEN_PARTS = 160 * MEGABYTE;
@@ -90,16 +80,33 @@ it("sends an upload that waits for Wi-Fi when Wi-Fi appears while suspended", as
   expect(phone.app.server.receivedPartNumbers).toHaveLength(10);
 });
 
-it("learns at launch that requests finished after the system terminated the app", async () => {
-  const phone = await startPhoneModel();
-  await phone.addVideo({ size: TEN_PARTS });
-  nativeRequests.forEach((request) => (request.callbacks = null));
-  await phone.app.persistAndTerminate();
-  await phone.runForSeconds(60);
+describe("after the system has terminated the app", () => {
+  async function terminateDuringUpload() {
+    const phone = await startPhoneModel();
+    await phone.addVideo({ size: TEN_PARTS });
+    nativeRequests.forEach((request) => (request.callbacks = null));
+    await phone.app.persistAndTerminate();
+    return phone;
+  }
 
-  const relaunchedApp = await launchUploadDriver(phone.app.services);
+  it("learns at launch that the requests have finished", async () => {
+    const phone = await terminateDuringUpload();
+    await phone.runForSeconds(60);
 
-  expect(relaunchedApp.getUpload().state).toBe("completed");
+    const relaunchedApp = await launchUploadDriver(phone.app.services);
+
+    expect(relaunchedApp.getUpload().state).toBe("completed");
+  });
+
+  it("sends nothing once the user pauses the relaunched app's upload", async () => {
+    const phone = await terminateDuringUpload();
+    const relaunchedApp = await launchUploadDriver(phone.app.services);
+
+    await relaunchedApp.sendUserEvent("pausedByUser");
+    await phone.runForSeconds(60);
+
+    expect(relaunchedApp.server.receivedPartNumbers).toEqual([]);
+  });
 });
 
 it.each([

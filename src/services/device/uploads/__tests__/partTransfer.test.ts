@@ -6,16 +6,6 @@ import { GIGABYTE, MEGABYTE, startPhoneModel } from "@test/uploads/phoneModel";
 import { getStoredContent } from "@test/uploads/uploadDriver";
 import { nativeRequests } from "@test/uploads/uploadTaskModel";
 
-jest.mock("expo-file-system", () => jest.requireActual("@test/uploads/fileSystemModel"));
-jest.mock(
-  "react-native-background-actions",
-  () => jest.requireActual("@test/uploads/backgroundActionsModel").backgroundService,
-);
-jest.mock("expo-background-task", () => ({
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
-jest.mock("expo-task-manager", () => ({}));
 jest.useFakeTimers();
 
 it("advances a 2 GB upload from 40% while the phone is locked for 2 minutes", async () => {

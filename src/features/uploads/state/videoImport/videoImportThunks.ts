@@ -5,9 +5,9 @@ import { DiskFullError } from "@/services/device/uploads/DiskFullError";
 import type { IncomingVideo, VideoSelection } from "@/services/device/uploads/IncomingVideo";
 import type { AppThunk } from "@/store/types";
 
+import { createQueuedUpload } from "../Upload";
+import { uploadAdded } from "../uploadsSlice";
 import { getRejectionReason, getVideoMetadata } from "./checkVideo";
-import { createQueuedUpload } from "./Upload";
-import { uploadAdded } from "./uploadsSlice";
 import { importFailed, pickingChanged, selectIsPicking } from "./videoImportSlice";
 
 function reportImportError(error: unknown): AppThunk {

@@ -1,6 +1,6 @@
 import type { IncomingVideo } from "@/services/device/uploads/IncomingVideo";
 
-import type { VideoMetadata } from "./Upload";
+import type { VideoMetadata } from "../Upload";
 
 export const MAX_SIZE_BYTES = 5_368_709_120;
 export const MAX_DURATION_SEC = 86_400;
