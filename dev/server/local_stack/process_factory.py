@@ -42,6 +42,7 @@ class ProcessFactory:
             f"--queues={queue_name}",
             "--pool=threads",
             f"--concurrency={THREAD_COUNT_BY_QUEUE[queue_name]}",
+            "--without-gossip",
             "--loglevel=INFO",
         ]
         return self._create_process(name, command, f"{name}@localhost ready.")

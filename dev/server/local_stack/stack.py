@@ -141,6 +141,7 @@ def _build_base_environment(directory: Path) -> dict[str, str]:
         "DJANGO_SETTINGS_MODULE": "config.settings.production",
         "PYTHONPATH": str(Path(__file__).resolve().parents[1]),
         "PYTHONUNBUFFERED": "1",
+        "TMPDIR": str(directory),
         "SECRET_KEY": secrets.token_hex(32),
         "ANALYSIS_SERVICE_TOKEN": secrets.token_hex(32),
         "EMAIL_URL": "consolemail://",
