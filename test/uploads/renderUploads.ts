@@ -8,10 +8,6 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(screen.getByRole("button", { name }));
-}
-
 export function getUploadRow() {
   return screen.getByRole("button", { name: /^gate\.mp4/ });
 }

@@ -1,9 +1,9 @@
-import { sleep } from "@/features/uploads/state/sleep";
 import type { NetworkService } from "@/services/device/NetworkService";
 import type {
   PartRequest,
   PartTransferService,
 } from "@/services/device/uploads/PartTransferService";
+import { sleep } from "@/services/sleep";
 
 import type { FakeVideoStorage } from "./fakeVideoStorage";
 

@@ -1,8 +1,8 @@
-import { sleep } from "@/features/uploads/state/sleep";
 import type {
   PartRequest,
   PartTransferService,
 } from "@/services/device/uploads/PartTransferService";
+import { sleep } from "@/services/sleep";
 import type { FakeUploadsApi } from "@dev/fakes/api/fakeUploadsApi";
 
 import type { FakeVideoStorage } from "./fakeVideoStorage";

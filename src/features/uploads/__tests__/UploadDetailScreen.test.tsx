@@ -1,12 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { FAKE_APP_CONFIG } from "@dev/fakes/api/fakeConfigApi";
-import {
-  advanceTime,
-  getUploadRow,
-  pressButton,
-  renderUploadAt30Percent,
-} from "@test/uploads/renderUploads";
+import { pressButton } from "@test/pressButton";
+import { advanceTime, getUploadRow, renderUploadAt30Percent } from "@test/uploads/renderUploads";
 
 jest.useFakeTimers();
 
@@ -24,7 +20,7 @@ it("exposes the progress to screen readers", async () => {
   });
 });
 
-it("pauses", async () => {
+it("shows who paused the upload after Pause", async () => {
   await renderUploadDetail();
 
   await pressButton("Pause");
@@ -32,7 +28,7 @@ it("pauses", async () => {
   expect(screen.getByText("Paused by you")).toBeOnTheScreen();
 });
 
-it("resumes", async () => {
+it("continues the upload after Resume", async () => {
   await renderUploadDetail();
   await pressButton("Pause");
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import type { VideoSelection } from "@/services/device/uploads/IncomingVideo";
+import { pressButton } from "@test/pressButton";
 import { renderSignedInApp } from "@test/renderApp";
 import {
   advanceTime,
   getUploadRow,
-  pressButton,
   renderUploadAt30Percent,
   renderUploadsTab,
 } from "@test/uploads/renderUploads";

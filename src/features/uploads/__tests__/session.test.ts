@@ -84,6 +84,18 @@ describe("after the session expires", () => {
 });
 
 describe("signing out", () => {
+  it("leaves no abort for the next user's session to send", async () => {
+    const app = await startUploadAt30Percent();
+    await app.setNetworkType("none");
+    await app.store.dispatch(cancelUnfinishedUploads());
+    await app.store.dispatch(signOut());
+
+    app.store.dispatch(sessionStarted({ user: buildUser({ id: "user-2" }) }));
+    await app.setNetworkType("wifi");
+
+    expect(app.services.backend.receivedOperations).not.toContain("uploads.abortUpload");
+  });
+
   it("can abort every unfinished upload first", async () => {
     const app = await startUploadAt30Percent();
     await app.shareVideo();

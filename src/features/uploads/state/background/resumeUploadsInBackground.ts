@@ -1,7 +1,7 @@
 import { readConnectivity } from "@/features/connectivity/state";
+import { sleep } from "@/services/sleep";
 import type { AppThunk } from "@/store/types";
 
-import { sleep } from "../sleep";
 import { reconcileUploads, sendPendingAborts } from "../uploadThunks";
 import { selectIsJavaScriptRequired } from "./backgroundSelectors";
 

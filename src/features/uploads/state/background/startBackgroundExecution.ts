@@ -1,9 +1,9 @@
 import { selectIsAppActive } from "@/features/connectivity/state";
+import { sleep } from "@/services/sleep";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 import type { FeatureContext } from "@/store/types";
 
 import { selectNetworkCondition, selectQueue } from "../selectors";
-import { sleep } from "../sleep";
 import { selectCurrentUploadProgress } from "./backgroundSelectors";
 import { buildProgressNotification } from "./uploadNotifications";
 

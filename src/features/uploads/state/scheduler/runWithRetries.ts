@@ -1,8 +1,8 @@
 import { selectIsWifiOnly } from "@/features/settings/state";
 import { ApiError } from "@/services/api/ApiError";
+import { sleep } from "@/services/sleep";
 
 import { getNetworkCondition, selectTransfer } from "../selectors";
-import { sleep } from "../sleep";
 import type { TransferContext } from "./TransferContext";
 import { getPermanentError, SourceMissingError } from "./transferErrors";
 
