@@ -54,9 +54,10 @@ export function insertEntry(index: MessageIndex, entry: IndexEntry): MessageInde
   if (index[position]?.id === entry.id) {
     return index;
   }
-  const entries = [...index];
-  entries.splice(position, 0, entry);
-  return Object.freeze(entries);
+  // Spread copies a frozen array in bulk, whereas slice copies it element by element.
+  const olderEntries = [...index];
+  const newerEntries = olderEntries.splice(0, position);
+  return Object.freeze(newerEntries.concat([entry], olderEntries));
 }
 
 /** Returns index itself when messageIds is empty. */

@@ -1,4 +1,3 @@
-import { sessionEnded } from "@/features/auth/state";
 import { pushReceived } from "@/features/push/state";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 import type { AppThunk, FeatureContext } from "@/store/types";
@@ -31,7 +30,7 @@ function pollInbox(): AppThunk {
 }
 
 export function startMessages(context: FeatureContext): Unsubscribe {
-  const { dispatch, getState, startListening, services } = context;
+  const { dispatch, getState, startListening } = context;
 
   startListening({ actionCreator: filterChanged, effect: () => dispatch(refreshMessages()) });
 
@@ -58,11 +57,6 @@ export function startMessages(context: FeatureContext): Unsubscribe {
         await dispatch(refreshMessages());
       }
     },
-  });
-
-  startListening({
-    actionCreator: sessionEnded,
-    effect: () => services.imageCache.clear().catch(services.crashReporter.recordError),
   });
 
   startUnreadCountSync(context);
