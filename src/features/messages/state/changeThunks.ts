@@ -3,6 +3,7 @@ import type { MessageFilter } from "@/services/api/messagesApi";
 import type { ResolutionOutcome } from "@/services/api/schema";
 import type { AppThunk } from "@/store/types";
 
+import { selectMessageById } from "./messageSelectors";
 import type { PendingChange } from "./pendingChange";
 import { changeQueued } from "./pendingChangesSlice";
 import { sendPendingChanges } from "./sendPendingChanges";
@@ -46,5 +47,10 @@ export function resolveMessage({ messageId, outcome, note = "" }: ResolveMessage
 }
 
 export function reopenMessage(messageId: string): AppThunk {
-  return queueChange({ kind: "reopen", messageId });
+  return (dispatch, getState) => {
+    const removedResolution = selectMessageById(getState(), messageId)?.resolution;
+    if (removedResolution) {
+      dispatch(queueChange({ kind: "reopen", messageId, removedResolution }));
+    }
+  };
 }

@@ -38,7 +38,7 @@ export { selectPendingChanges } from "./pendingChangesSlice";
 export { getReadAllScope, type ReadAllScope } from "./readAllScope";
 export { sendPendingChanges } from "./sendPendingChanges";
 export { startMessages } from "./startMessages";
-export type { UnreadCounts } from "./unreadCounts";
+export { SEVERITIES, type UnreadCounts } from "./unreadCounts";
 
 export const messagesReducers = {
   messageCache: messageCacheSlice.reducer,

@@ -28,7 +28,7 @@ export interface MessageCache {
   unreadCounts: UnreadCounts;
   /** The greatest id that the last summary counted. */
   lastCountedId: string | null;
-  /** The greatest id in any response or live frame. */
+  /** The greatest id of any message that has been cached. */
   greatestId: string | null;
   lastUpdatedAt: string | null;
 }

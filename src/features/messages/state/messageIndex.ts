@@ -7,6 +7,7 @@ import { isIdGreater } from "./messageIds";
 /** A message's sort key. It never changes, so a list row can use it as a stable prop. */
 export interface IndexEntry {
   id: string;
+  /** Its fraction holds the microseconds, which the server's order also compares. */
   occurredAtMs: number;
 }
 
@@ -16,8 +17,10 @@ export interface IndexEntry {
  */
 export type MessageIndex = readonly IndexEntry[];
 
-export function createIndexEntry(message: Message): IndexEntry {
-  return { id: message.id, occurredAtMs: parseISO(message.occurredAt).getTime() };
+export function createIndexEntry({ id, occurredAt }: Message): IndexEntry {
+  // A Date keeps only the first three of the six decimals.
+  const microseconds = Number(/\.\d{3}(\d{3})/.exec(occurredAt)?.[1] ?? 0);
+  return { id, occurredAtMs: parseISO(occurredAt).getTime() + microseconds / 1000 };
 }
 
 export function isNewer(entry: IndexEntry, otherEntry: IndexEntry): boolean {

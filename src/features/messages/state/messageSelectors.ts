@@ -25,12 +25,13 @@ const selectServerCounts = (state: RootState): UnreadCounts => state.messageCach
 
 export const selectRevision = (state: RootState): number => state.messageCache.revision;
 export const selectGreatestId = (state: RootState): string | null => state.messageCache.greatestId;
+export const selectLastCountedId = (state: RootState): string | null =>
+  state.messageCache.lastCountedId;
 export const selectLastUpdatedAt = (state: RootState): string | null =>
   state.messageCache.lastUpdatedAt;
 
 /** Whether the last summary found any message, read or unread. */
-export const selectHasMessages = (state: RootState): boolean =>
-  state.messageCache.lastCountedId !== null;
+export const selectHasMessages = (state: RootState): boolean => selectLastCountedId(state) !== null;
 
 /** Returns the cached message with the pending changes applied. */
 export function selectMessageById(state: RootState, messageId: string): Message | undefined {

@@ -13,7 +13,16 @@ export type PendingChange =
   | { kind: "unread"; messageId: string }
   | { kind: "readAll"; filter: MessageFilter; maxMessageId: string }
   | { kind: "resolve"; messageId: string; resolution: Resolution }
-  | { kind: "reopen"; messageId: string };
+  | { kind: "reopen"; messageId: string; removedResolution: Resolution };
+
+/** Ignores createdAt, which is the phone's time until the server has confirmed the resolution. */
+export function isSameResolution(resolution: Resolution, otherResolution: Resolution): boolean {
+  return (
+    resolution.userName === otherResolution.userName &&
+    resolution.outcome === otherResolution.outcome &&
+    (resolution.note ?? "") === (otherResolution.note ?? "")
+  );
+}
 
 function isTargetOfChange(message: Message, change: PendingChange): boolean {
   if (change.kind === "readAll") {
@@ -42,7 +51,9 @@ const getChangedMessage = weakMapMemoize((message: Message, change: PendingChang
       // The server keeps the first resolution.
       return message.resolution ? message : { ...message, resolution: change.resolution };
     case "reopen":
-      return message.resolution ? { ...message, resolution: null } : message;
+      return message.resolution && isSameResolution(message.resolution, change.removedResolution)
+        ? { ...message, resolution: null }
+        : message;
   }
 });
 

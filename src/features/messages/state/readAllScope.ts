@@ -3,9 +3,12 @@ import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { AppThunk, RootState } from "@/store/types";
 
 import { coversWholeSeverities, isAllowed } from "./messageFilter";
-import { selectFilter, selectPageBoundary } from "./messageListSlice";
+import { getGreaterId } from "./messageIds";
+import { selectFilter, selectIsRefreshing, selectPageBoundary } from "./messageListSlice";
 import {
+  selectConnectionStatus,
   selectGreatestId,
+  selectLastCountedId,
   selectListEntries,
   selectMessageById,
   selectUnreadCounts,
@@ -18,6 +21,16 @@ export interface ReadAllScope {
   maxMessageId: string;
   /** Null when only the server knows the count and it cannot be reached. */
   unreadCount: number | null;
+}
+
+/**
+ * A summary can count a message that is not cached. In a current list, that is a delayed message
+ * below the loaded pages. Otherwise it may be a new alert that the user has not seen.
+ */
+function selectMaxMessageId(state: RootState): string | null {
+  const isListCurrent = selectConnectionStatus(state) === "live" && !selectIsRefreshing(state);
+  const greatestId = selectGreatestId(state);
+  return isListCurrent ? getGreaterId(greatestId, selectLastCountedId(state)) : greatestId;
 }
 
 /** Returns null when messages that are not loaded may match the filter. */
@@ -60,7 +73,7 @@ function countUnreadMatches(): AppThunk<Promise<number | null>> {
 export function getReadAllScope(): AppThunk<Promise<ReadAllScope | null>> {
   return async (dispatch, getState) => {
     const filter = selectFilter(getState());
-    const maxMessageId = selectGreatestId(getState());
+    const maxMessageId = selectMaxMessageId(getState());
     const unreadCount = await dispatch(countUnreadMatches());
     return maxMessageId === null || unreadCount === 0
       ? null

@@ -4,13 +4,14 @@ import { i18n } from "@/locales/i18n";
 import { ApiError } from "@/services/api/ApiError";
 import type { MessagesApi } from "@/services/api/messagesApi";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
+import type { Resolution } from "@/services/api/schema";
 import type { AppDispatch, AppThunk } from "@/store/types";
 
 import { changeConfirmed } from "./actions";
 import { fetchMessage } from "./fetchMessage";
 import { messageNotFound } from "./messageCacheSlice";
 import { selectCanRequest, selectMessageById, selectRevision } from "./messageSelectors";
-import type { PendingChange } from "./pendingChange";
+import { isSameResolution, type PendingChange } from "./pendingChange";
 import {
   changeRejected,
   selectIsSending,
@@ -18,6 +19,27 @@ import {
   sendingFinished,
   sendingStarted,
 } from "./pendingChangesSlice";
+
+const ALREADY_HANDLED_CODE = "already_handled";
+
+/**
+ * The route deletes whichever resolution exists. When a colleague has replaced expectedResolution
+ * while the change was queued, this rejects as a conflicting "resolve" does.
+ */
+async function deleteExpectedResolution(
+  api: MessagesApi,
+  messageId: string,
+  expectedResolution: Resolution,
+): Promise<void> {
+  const { resolution } = await api.getMessage(messageId);
+  if (resolution === null) {
+    return;
+  }
+  if (!isSameResolution(resolution, expectedResolution)) {
+    throw new ApiError({ kind: "response", status: 409, code: ALREADY_HANDLED_CODE });
+  }
+  await api.deleteResolution(messageId);
+}
 
 /** Sends change and returns it as the server stored it. */
 async function requestChange(api: MessagesApi, change: PendingChange): Promise<PendingChange> {
@@ -37,7 +59,7 @@ async function requestChange(api: MessagesApi, change: PendingChange): Promise<P
       return { ...change, resolution: resolution ?? change.resolution };
     }
     case "reopen":
-      await api.deleteResolution(change.messageId);
+      await deleteExpectedResolution(api, change.messageId, change.removedResolution);
       return change;
   }
 }
@@ -64,7 +86,7 @@ function discardRejectedChange(change: PendingChange, error: unknown): AppThunk<
   return async (dispatch, _getState, { toast, crashReporter }) => {
     dispatch(changeRejected());
     const { status, code } = error instanceof ApiError ? error : { status: null, code: null };
-    if (change.kind === "resolve" && code === "already_handled") {
+    if (change.kind !== "readAll" && code === ALREADY_HANDLED_CODE) {
       await dispatch(reportResolutionConflict(change.messageId));
     } else if (change.kind !== "readAll" && status === 404) {
       dispatch(messageNotFound(change.messageId));

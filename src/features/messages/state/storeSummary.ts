@@ -2,7 +2,7 @@ import type { Message, MessageSummary, Severity } from "@/services/api/schema";
 
 import { type MessageCache, storeConfirmedChange } from "./messageCache";
 import { EMPTY_FILTER } from "./messageFilter";
-import { getGreaterId, isIdGreater } from "./messageIds";
+import { isIdGreater } from "./messageIds";
 import { listRecords } from "./messageTable";
 import { countUnread, mapSeverities, SEVERITIES } from "./unreadCounts";
 
@@ -52,6 +52,5 @@ export function storeSummary(
       (severity) => summary.unreadBySeverity[severity] + countUnread(uncountedMessages, severity),
     ),
     lastCountedId: summary.latestMessageId,
-    greatestId: getGreaterId(cache.greatestId, summary.latestMessageId),
   };
 }

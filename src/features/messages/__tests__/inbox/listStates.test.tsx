@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { selectListEntries } from "@/features/messages/state";
 import { createTestServices } from "@test/createTestServices";
@@ -77,11 +78,19 @@ describe("messages that arrive while the list is scrolled", () => {
     await act(() => services.api.messages.addMessages(buildMessages(2)));
   }
 
-  it("are announced by a button and move no row", async () => {
+  it("are counted in a button and move no row", async () => {
     await addMessagesWhileScrolled();
 
     expect(await findButton("2 new messages")).toBeOnTheScreen();
     await waitFor(() => expect(getMessageRows()).toHaveLength(3));
+  });
+
+  it("are announced to a screen reader", async () => {
+    await addMessagesWhileScrolled();
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("2 new messages"),
+    );
   });
 
   it("appear when the list returns to its top", async () => {

@@ -117,7 +117,7 @@ describe("without a socket", () => {
     expect(inbox.getListIds()).toEqual([message.id]);
   });
 
-  it("polls", async () => {
+  it("lists a new message after the poll interval", async () => {
     const inbox = await startInboxWithoutSocket();
     inbox.server.addMessages([buildMessage()]);
 

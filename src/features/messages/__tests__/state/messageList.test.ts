@@ -32,6 +32,15 @@ it("orders simultaneous messages by their numeric id", async () => {
   expect(inbox.getListIds()).toEqual(["1000", "999"]);
 });
 
+it("orders messages of the same millisecond by their microseconds, as the server does", async () => {
+  const newerMessage = buildMessage({ occurredAt: "2027-01-09T09:00:00.123457Z" });
+  const olderMessage = buildMessage({ occurredAt: "2027-01-09T09:00:00.123456Z" });
+
+  const inbox = await startInbox({ messages: [newerMessage, olderMessage] });
+
+  expect(inbox.getListIds()).toEqual([newerMessage.id, olderMessage.id]);
+});
+
 it("loads 50 more messages when the list is scrolled near its end", async () => {
   const messages = buildMessages(120);
   const inbox = await startInbox({ messages });

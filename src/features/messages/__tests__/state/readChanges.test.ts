@@ -43,6 +43,18 @@ it("leaves a message unread that arrived after an offline read-all", async () =>
   expect(inbox.server.getStoredMessages().map((message) => message.read)).toEqual([true, false]);
 });
 
+it("shows a new message as unread while a read-all is unsent", async () => {
+  const [earlierMessage, laterMessage] = buildMessages(2);
+  const inbox = await startInbox({ messages: [earlierMessage] });
+  inbox.backend.failNextRequest("messages.markAllRead");
+  await inbox.dispatch(markAllMessagesRead(EMPTY_FILTER, earlierMessage.id));
+
+  inbox.server.addMessages([laterMessage]);
+  await flushAsyncWork();
+
+  expect(inbox.getMessage(laterMessage.id).read).toBe(false);
+});
+
 it("keeps an unsent change when the list is refreshed", async () => {
   const message = buildMessage();
   const inbox = await startInbox({ messages: [message] });

@@ -55,3 +55,60 @@ it("lists a reopened message as not handled, but never a report", async () => {
 
   expect(inbox.getListIds()).toEqual([handledMessage.id]);
 });
+
+describe("an offline reopen", () => {
+  const NEWER_RESOLUTION = buildResolution({ userName: "Safety Manager" });
+
+  async function reopenBeforeNewerResolution() {
+    const message = buildMessage({ title: "Raised hand", resolution: buildResolution() });
+    const inbox = await startInbox({ messages: [message] });
+    await inbox.setOnline(false);
+    await inbox.dispatch(reopenMessage(message.id));
+    inbox.server.updateMessage(message.id, { resolution: NEWER_RESOLUTION });
+    return inbox;
+  }
+
+  async function resolveAndReopen() {
+    const message = buildMessage();
+    const inbox = await startInbox({ messages: [message] });
+    await inbox.setOnline(false);
+    await inbox.dispatch(resolveMessage({ messageId: message.id, outcome: "resolved" }));
+    await inbox.dispatch(reopenMessage(message.id));
+    return { inbox, message };
+  }
+
+  it("keeps a colleague's newer resolution", async () => {
+    const inbox = await reopenBeforeNewerResolution();
+
+    await inbox.setOnline(true);
+
+    expect(inbox.server.getStoredMessages()[0].resolution).toEqual(NEWER_RESOLUTION);
+  });
+
+  it("names the colleague whose resolution it keeps", async () => {
+    const inbox = await reopenBeforeNewerResolution();
+
+    await inbox.setOnline(true);
+
+    expect(inbox.services.toast.showInfo).toHaveBeenCalledWith(
+      "Safety Manager has already handled “Raised hand”.",
+    );
+  });
+
+  it("removes the user's own offline resolution", async () => {
+    const { inbox } = await resolveAndReopen();
+
+    await inbox.setOnline(true);
+
+    expect(inbox.server.getStoredMessages()[0].resolution).toBeNull();
+  });
+
+  it("keeps the resolution that preceded the user's own offline one", async () => {
+    const { inbox, message } = await resolveAndReopen();
+    inbox.server.updateMessage(message.id, { resolution: NEWER_RESOLUTION });
+
+    await inbox.setOnline(true);
+
+    expect(inbox.server.getStoredMessages()[0].resolution).toEqual(NEWER_RESOLUTION);
+  });
+});

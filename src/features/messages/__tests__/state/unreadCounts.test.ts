@@ -88,6 +88,29 @@ describe("getReadAllScope", () => {
     expect(scope).toMatchObject({ unreadCount: 60, maxMessageId: messages.at(-1).id });
   });
 
+  it("excludes a message that a summary has counted but the list has not loaded", async () => {
+    const [openedMessage, listedMessage, unlistedMessage] = buildMessages(3);
+    const inbox = await startInbox({ messages: [openedMessage, listedMessage] });
+    inbox.services.api.live.disconnect();
+    await flushAsyncWork();
+    inbox.server.addMessages([unlistedMessage]);
+    await inbox.dispatch(markMessageRead(openedMessage.id));
+
+    const scope = await inbox.startThunk(getReadAllScope());
+
+    expect(scope.maxMessageId).toBe(listedMessage.id);
+  });
+
+  it("includes a delayed message that is sorted below the loaded pages", async () => {
+    const recentMessages = buildMessages(60);
+    const delayedMessage = buildMessage({ occurredAt: "2020-01-01T00:00:00Z" });
+    const inbox = await startInbox({ messages: [...recentMessages, delayedMessage] });
+
+    const scope = await inbox.startThunk(getReadAllScope());
+
+    expect(scope.maxMessageId).toBe(delayedMessage.id);
+  });
+
   it("has no count for a type filter while offline", async () => {
     const inbox = await startInbox({ messages: buildMessages(60, { type: "running" }) });
     await inbox.setOnline(false);

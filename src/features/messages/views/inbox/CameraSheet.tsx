@@ -9,7 +9,7 @@ import { TextField } from "@/components/TextField";
 import { useCameraSearch } from "@/features/messages/viewModels/inbox/useCameraSearch";
 import type { InboxFilters } from "@/features/messages/viewModels/inbox/useInboxFilters";
 
-import { CameraRow } from "./CameraRow";
+import { CameraCheckbox } from "./CameraCheckbox";
 import { FilterSheet } from "./FilterSheet";
 
 export function CameraSheet({ filters }: { filters: InboxFilters }): ReactElement {
@@ -42,7 +42,7 @@ export function CameraSheet({ filters }: { filters: InboxFilters }): ReactElemen
           <SectionLabel>{site.name}</SectionLabel>
           <ListCard>
             {site.cameras.map((camera) => (
-              <CameraRow
+              <CameraCheckbox
                 key={camera.id}
                 name={camera.name}
                 isSelected={selectedIds.includes(camera.id)}

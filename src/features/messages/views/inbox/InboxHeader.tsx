@@ -3,18 +3,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { TabHeader } from "@/components/TabHeader";
+import { SEVERITIES } from "@/features/messages/state";
 import { createStyles } from "@/features/messages/styles/inbox/inboxHeader.styles";
 import type { InboxFilters } from "@/features/messages/viewModels/inbox/useInboxFilters";
 import { useInboxStatus } from "@/features/messages/viewModels/inbox/useInboxStatus";
 import type { MarkAllRead } from "@/features/messages/viewModels/inbox/useMarkAllRead";
-import type { Severity } from "@/services/api/schema";
 import { useStyles } from "@/theme";
 
 import { MarkAllReadButton } from "./MarkAllReadButton";
 import { SeverityChip } from "./SeverityChip";
 import { StatusLine } from "./StatusLine";
-
-const CHIP_ORDER: Severity[] = ["critical", "warning", "info"];
 
 interface InboxHeaderProps {
   filters: InboxFilters;
@@ -33,7 +31,7 @@ export function InboxHeader({ filters, markAllRead }: InboxHeaderProps): ReactEl
       action={<MarkAllReadButton markAllRead={markAllRead} />}
     >
       <View style={styles.severityChips}>
-        {CHIP_ORDER.map((severity) => (
+        {SEVERITIES.map((severity) => (
           <SeverityChip
             key={severity}
             severity={severity}

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Icon } from "@/components/Icon";
@@ -19,12 +20,13 @@ export function NewMessagesButton({ messageCount, onPress }: NewMessagesButtonPr
   const { t } = useTranslation("inbox");
   const label = t("list.newMessages", { count: messageCount });
 
+  // The list withholds these messages, and aria-live has no effect on iOS.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
   return (
-    <Animated.View
-      aria-live="polite"
-      entering={FadeIn.duration(durationMs.short)}
-      style={styles.container}
-    >
+    <Animated.View entering={FadeIn.duration(durationMs.short)} style={styles.container}>
       <Touchable
         aria-label={label}
         onPress={onPress}

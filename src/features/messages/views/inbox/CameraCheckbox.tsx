@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 
-interface CameraRowProps {
+interface CameraCheckboxProps {
   name: string;
   isSelected: boolean;
   onToggle: () => void;
 }
 
-export function CameraRow({ name, isSelected, onToggle }: CameraRowProps): ReactElement {
+export function CameraCheckbox({ name, isSelected, onToggle }: CameraCheckboxProps): ReactElement {
   return (
     <ListRow
       role="checkbox"
