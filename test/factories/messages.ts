@@ -59,7 +59,7 @@ export function buildMessages(messageCount: number, overrides: Partial<Message> 
 export function buildResolution(overrides: Partial<Resolution> = {}): Resolution {
   return {
     outcome: "resolved",
-    note: "",
+    note: null,
     userName: "Night Operator",
     createdAt: new Date().toISOString(),
     ...overrides,

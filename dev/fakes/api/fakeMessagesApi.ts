@@ -92,7 +92,7 @@ export function createFakeMessagesApi(backend: FakeBackend): FakeMessagesApi {
         }
         const resolution = {
           outcome,
-          note: note ?? "",
+          note: note || null,
           userName,
           createdAt: new Date().toISOString(),
         };

@@ -3,8 +3,8 @@ import { createAction } from "@reduxjs/toolkit";
 import type { MessageFilter } from "@/services/api/messagesApi";
 import type { Message } from "@/services/api/schema";
 
-import type { IndexEntry } from "./messageIndex";
-import type { PendingChange } from "./pendingChange";
+import type { IndexEntry } from "./cache/messageIndex";
+import type { PendingChange } from "./changes/pendingChange";
 
 /** The position up to which the server's list has been loaded. */
 export interface PageBoundary {

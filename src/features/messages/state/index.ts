@@ -1,8 +1,8 @@
-import { messageCacheSlice } from "./messageCacheSlice";
-import { messageListSlice } from "./messageListSlice";
+import { messageCacheSlice } from "./cache/messageCacheSlice";
+import { pendingChangesSlice } from "./changes/pendingChangesSlice";
+import { messageListSlice } from "./list/messageListSlice";
 import { messageCachePersistence, pendingChangesPersistence } from "./messagePersistence";
-import { messageSyncSlice } from "./messageSyncSlice";
-import { pendingChangesSlice } from "./pendingChangesSlice";
+import { messageSyncSlice } from "./sync/messageSyncSlice";
 
 export {
   markAllMessagesRead,
@@ -10,8 +10,8 @@ export {
   markMessageUnread,
   reopenMessage,
   resolveMessage,
-} from "./changeThunks";
-export { fetchMessage } from "./fetchMessage";
+} from "./changes/changeThunks";
+export { fetchMessage } from "./cache/fetchMessage";
 export {
   type ConnectionProblem,
   type EmptyListReason,
@@ -19,11 +19,11 @@ export {
   selectConnectionProblem,
   selectEmptyListReason,
   selectListEnd,
-} from "./listStatusSelectors";
-export { loadNextPage, setScrollAnchor, syncInbox } from "./listThunks";
+} from "./list/listStatusSelectors";
+export { loadNextPage, setScrollAnchor, syncInbox } from "./list/listThunks";
 export { EMPTY_FILTER } from "./messageFilter";
-export { countNewerEntries, type IndexEntry, type MessageIndex } from "./messageIndex";
-export { filterChanged, selectFilter } from "./messageListSlice";
+export { countNewerEntries, type IndexEntry, type MessageIndex } from "./cache/messageIndex";
+export { filterChanged, selectFilter } from "./list/messageListSlice";
 export {
   type ConnectionStatus,
   selectConnectionStatus,
@@ -34,9 +34,9 @@ export {
   selectUnreadCount,
   selectUnreadCounts,
 } from "./messageSelectors";
-export { selectPendingChanges } from "./pendingChangesSlice";
-export { getReadAllScope, type ReadAllScope } from "./readAllScope";
-export { sendPendingChanges } from "./sendPendingChanges";
+export { selectPendingChanges } from "./changes/pendingChangesSlice";
+export { getReadAllScope, type ReadAllScope } from "./changes/readAllScope";
+export { sendPendingChanges } from "./changes/sendPendingChanges";
 export { startMessages } from "./startMessages";
 export { SEVERITIES, type UnreadCounts } from "./unreadCounts";
 

@@ -3,9 +3,9 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { Message } from "@/services/api/schema";
 import type { PersistedSlice } from "@/store/types";
 
-import { EMPTY_CACHE, type MessageCache, storeFetchedMessage } from "./messageCache";
-import { getRecord } from "./messageTable";
-import type { PendingChangesState } from "./pendingChangesSlice";
+import { EMPTY_CACHE, type MessageCache, storeFetchedMessage } from "./cache/messageCache";
+import { getRecord } from "./cache/messageTable";
+import type { PendingChangesState } from "./changes/pendingChangesSlice";
 
 export const MAX_STORED_MESSAGE_COUNT = 500;
 // AsyncStorage on Android cannot read a value larger than SQLite's 2 MB cursor window.

@@ -5,13 +5,13 @@ import { selectIsAppActive, selectIsOnline } from "@/features/connectivity/state
 import type { Message } from "@/services/api/schema";
 import type { RootState } from "@/store/types";
 
+import { countEntriesThrough, type MessageIndex } from "./cache/messageIndex";
+import { getRecord, type MessageTable } from "./cache/messageTable";
+import { applyChanges } from "./changes/pendingChange";
+import { selectPendingChanges } from "./changes/pendingChangesSlice";
+import { selectFilter, selectHasRefreshFailed, selectPageBoundary } from "./list/messageListSlice";
 import { isFilterEmpty, matchesFilter } from "./messageFilter";
-import { countEntriesThrough, type MessageIndex } from "./messageIndex";
-import { selectFilter, selectHasRefreshFailed, selectPageBoundary } from "./messageListSlice";
-import { selectIsLive } from "./messageSyncSlice";
-import { getRecord, type MessageTable } from "./messageTable";
-import { applyChanges } from "./pendingChange";
-import { selectPendingChanges } from "./pendingChangesSlice";
+import { selectIsLive } from "./sync/messageSyncSlice";
 import { applyChangesToCounts, type UnreadCounts } from "./unreadCounts";
 
 export type ConnectionStatus = "live" | "connecting" | "unreachable" | "offline";
@@ -55,7 +55,10 @@ const selectLoadedEntries = createSelector([selectIndex, selectPageBoundary], (i
 });
 
 function haveSameEntries(index: MessageIndex, otherIndex: MessageIndex): boolean {
-  return index.length === otherIndex.length && index.every((entry, i) => entry === otherIndex[i]);
+  return (
+    index.length === otherIndex.length &&
+    index.every((entry, position) => entry === otherIndex[position])
+  );
 }
 
 const selectFilteredEntries = createSelector(

@@ -3,18 +3,18 @@ import type { Unsubscribe } from "@/services/Unsubscribe";
 import type { AppThunk, FeatureContext } from "@/store/types";
 
 import { changeConfirmed } from "./actions";
-import { selectNeedsNextPage } from "./listStatusSelectors";
-import { loadNextPage, refreshMessages } from "./listThunks";
-import { filterChanged, selectIsRefreshing } from "./messageListSlice";
+import { sendPendingChanges } from "./changes/sendPendingChanges";
+import { selectNeedsNextPage } from "./list/listStatusSelectors";
+import { loadNextPage, refreshMessages } from "./list/listThunks";
+import { filterChanged, selectIsRefreshing } from "./list/messageListSlice";
 import { selectConnectionStatus, selectIsSyncEnabled, selectMessageById } from "./messageSelectors";
-import { selectHasSummaryFailed, selectIsLive } from "./messageSyncSlice";
-import { sendPendingChanges } from "./sendPendingChanges";
-import { startLiveUpdates } from "./startLiveUpdates";
-import { startUnreadCountSync } from "./startUnreadCountSync";
+import { selectHasSummaryFailed, selectIsLive } from "./sync/messageSyncSlice";
+import { startLiveUpdates } from "./sync/startLiveUpdates";
+import { startUnreadCountSync } from "./sync/startUnreadCountSync";
 
 export const POLL_INTERVAL_MS = 15_000;
 
-/** Retries failed requests, and takes the place of the WebSocket while that is down. */
+/** Retries failed requests, and substitutes for the WebSocket while that is down. */
 function pollInbox(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();

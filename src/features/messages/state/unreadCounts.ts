@@ -1,8 +1,8 @@
 import type { Message, Severity } from "@/services/api/schema";
 
+import { getRecord, listRecords, type MessageTable } from "./cache/messageTable";
+import { applyChanges, type PendingChange } from "./changes/pendingChange";
 import { coversWholeSeverities, isAllowed } from "./messageFilter";
-import { getRecord, listRecords, type MessageTable } from "./messageTable";
-import { applyChanges, type PendingChange } from "./pendingChange";
 
 export type UnreadCounts = Record<Severity, number>;
 

@@ -1,6 +1,6 @@
-import type { MessageRange } from "./actions";
+import type { MessageRange } from "../actions";
+import { isFilterEmpty, matchesFilter } from "../messageFilter";
 import { isUpdatedSince, type MessageCache, storeFetchedMessage } from "./messageCache";
-import { isFilterEmpty, matchesFilter } from "./messageFilter";
 import { countEntriesThrough, type MessageIndex, removeEntries } from "./messageIndex";
 import { getRecord } from "./messageTable";
 

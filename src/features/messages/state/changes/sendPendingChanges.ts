@@ -7,10 +7,10 @@ import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { Resolution } from "@/services/api/schema";
 import type { AppDispatch, AppThunk } from "@/store/types";
 
-import { changeConfirmed } from "./actions";
-import { fetchMessage } from "./fetchMessage";
-import { messageNotFound } from "./messageCacheSlice";
-import { selectCanRequest, selectMessageById, selectRevision } from "./messageSelectors";
+import { changeConfirmed } from "../actions";
+import { fetchMessage } from "../cache/fetchMessage";
+import { messageNotFound } from "../cache/messageCacheSlice";
+import { selectCanRequest, selectMessageById, selectRevision } from "../messageSelectors";
 import { isSameResolution, type PendingChange } from "./pendingChange";
 import {
   changeRejected,

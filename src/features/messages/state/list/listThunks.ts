@@ -3,8 +3,10 @@ import type { MessageFilter, MessagesApi } from "@/services/api/messagesApi";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { AppThunk } from "@/store/types";
 
-import { type MessageRange, nextPageLoaded, refreshSucceeded } from "./actions";
-import { createIndexEntry, type IndexEntry, isNewer } from "./messageIndex";
+import { type MessageRange, nextPageLoaded, refreshSucceeded } from "../actions";
+import { createIndexEntry, type IndexEntry, isNewer } from "../cache/messageIndex";
+import { sendPendingChanges } from "../changes/sendPendingChanges";
+import { selectCanRequest, selectRevision } from "../messageSelectors";
 import {
   nextPageFailed,
   nextPageStarted,
@@ -14,8 +16,6 @@ import {
   selectPageBoundary,
   selectScrollAnchor,
 } from "./messageListSlice";
-import { selectCanRequest, selectRevision } from "./messageSelectors";
-import { sendPendingChanges } from "./sendPendingChanges";
 
 export const PAGE_SIZE = 50;
 const MAX_REFRESH_MESSAGE_COUNT = 1_000;

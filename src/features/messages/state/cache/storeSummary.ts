@@ -1,10 +1,10 @@
 import type { Message, MessageSummary, Severity } from "@/services/api/schema";
 
+import { EMPTY_FILTER } from "../messageFilter";
+import { isIdGreater } from "../messageIds";
+import { countUnread, mapSeverities, SEVERITIES } from "../unreadCounts";
 import { type MessageCache, storeConfirmedChange } from "./messageCache";
-import { EMPTY_FILTER } from "./messageFilter";
-import { isIdGreater } from "./messageIds";
 import { listRecords } from "./messageTable";
-import { countUnread, mapSeverities, SEVERITIES } from "./unreadCounts";
 
 /** Returns the messages that arrived while the summary was in transit and that it does not count. */
 function listUncountedMessages(

@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 import { sessionEnded } from "@/features/auth/state";
 
-import { liveUpdatesEnded, summaryLoaded } from "./messageCacheSlice";
+import { liveUpdatesEnded, summaryLoaded } from "../cache/messageCacheSlice";
 
 interface MessageSyncState {
   /** Whether the WebSocket is open and authenticated. */

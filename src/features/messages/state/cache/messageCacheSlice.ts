@@ -3,7 +3,7 @@ import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { sessionEnded, sessionStarted } from "@/features/auth/state";
 import type { Message, MessageSummary } from "@/services/api/schema";
 
-import { changeConfirmed, nextPageLoaded, refreshSucceeded } from "./actions";
+import { changeConfirmed, nextPageLoaded, refreshSucceeded } from "../actions";
 import {
   deleteMessage,
   EMPTY_CACHE,

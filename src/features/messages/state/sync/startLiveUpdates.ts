@@ -4,9 +4,9 @@ import type { ServerFrame } from "@/services/api/schema";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 import type { FeatureContext, RootState } from "@/store/types";
 
-import { refreshMessages, syncInbox } from "./listThunks";
-import { liveUpdatesEnded, messageCreated, messageUpdated } from "./messageCacheSlice";
-import { selectIsSyncEnabled } from "./messageSelectors";
+import { liveUpdatesEnded, messageCreated, messageUpdated } from "../cache/messageCacheSlice";
+import { refreshMessages, syncInbox } from "../list/listThunks";
+import { selectIsSyncEnabled } from "../messageSelectors";
 import { liveUpdatesStarted, selectIsLive } from "./messageSyncSlice";
 
 // A socket does not survive a network handover, and the server writes titles in its language.

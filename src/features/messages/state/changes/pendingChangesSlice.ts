@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { sessionEnded, sessionStarted } from "@/features/auth/state";
 
-import { changeConfirmed } from "./actions";
+import { changeConfirmed } from "../actions";
 import type { PendingChange } from "./pendingChange";
 
 export interface PendingChangesState {

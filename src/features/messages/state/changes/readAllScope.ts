@@ -2,9 +2,9 @@ import type { MessageFilter } from "@/services/api/messagesApi";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { AppThunk, RootState } from "@/store/types";
 
-import { coversWholeSeverities, isAllowed } from "./messageFilter";
-import { getGreaterId } from "./messageIds";
-import { selectFilter, selectIsRefreshing, selectPageBoundary } from "./messageListSlice";
+import { selectFilter, selectIsRefreshing, selectPageBoundary } from "../list/messageListSlice";
+import { coversWholeSeverities, isAllowed } from "../messageFilter";
+import { getGreaterId } from "../messageIds";
 import {
   selectConnectionStatus,
   selectGreatestId,
@@ -12,8 +12,8 @@ import {
   selectListEntries,
   selectMessageById,
   selectUnreadCounts,
-} from "./messageSelectors";
-import { SEVERITIES } from "./unreadCounts";
+} from "../messageSelectors";
+import { SEVERITIES } from "../unreadCounts";
 
 /** What "Mark all read" applies to. It is fixed before the user confirms it. */
 export interface ReadAllScope {

@@ -1,6 +1,8 @@
 import type { Message } from "@/services/api/schema";
 
-import { getGreaterId, isIdGreater } from "./messageIds";
+import { applyChange, listTargetMessages, type PendingChange } from "../changes/pendingChange";
+import { getGreaterId, isIdGreater } from "../messageIds";
+import type { UnreadCounts } from "../unreadCounts";
 import { createIndexEntry, insertEntry, type MessageIndex, removeEntries } from "./messageIndex";
 import {
   createMessageTable,
@@ -10,8 +12,6 @@ import {
   type MessageTable,
   setRecord,
 } from "./messageTable";
-import { applyChange, listTargetMessages, type PendingChange } from "./pendingChange";
-import type { UnreadCounts } from "./unreadCounts";
 
 /** The server's state as far as this phone knows it. */
 export interface MessageCache {

@@ -2,8 +2,8 @@ import { ApiError } from "@/services/api/ApiError";
 import type { Message } from "@/services/api/schema";
 import type { AppThunk } from "@/store/types";
 
+import { selectRevision } from "../messageSelectors";
 import { messageFetched, messageNotFound } from "./messageCacheSlice";
-import { selectRevision } from "./messageSelectors";
 
 /**
  * Loads one message into the cache, which also renews its image URLs. Rejects with the ApiError;

@@ -1,7 +1,14 @@
 import type { RootState } from "@/store/types";
 
-import { isFilterEmpty } from "./messageFilter";
-import { countEntriesThrough } from "./messageIndex";
+import { countEntriesThrough } from "../cache/messageIndex";
+import { selectPendingChanges } from "../changes/pendingChangesSlice";
+import { isFilterEmpty } from "../messageFilter";
+import {
+  selectConnectionStatus,
+  selectLastUpdatedAt,
+  selectListEntries,
+  selectUnreadCount,
+} from "../messageSelectors";
 import {
   selectFilter,
   selectListSource,
@@ -9,13 +16,6 @@ import {
   selectPageBoundary,
   selectScrollAnchor,
 } from "./messageListSlice";
-import {
-  selectConnectionStatus,
-  selectLastUpdatedAt,
-  selectListEntries,
-  selectUnreadCount,
-} from "./messageSelectors";
-import { selectPendingChanges } from "./pendingChangesSlice";
 
 const PREFETCH_ROW_COUNT = 20;
 

@@ -3,9 +3,9 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { MessageFilter } from "@/services/api/messagesApi";
 import type { Message, Resolution } from "@/services/api/schema";
 
-import { matchesFilter } from "./messageFilter";
-import { isIdGreater } from "./messageIds";
-import { getRecord, listRecords, type MessageTable } from "./messageTable";
+import { getRecord, listRecords, type MessageTable } from "../cache/messageTable";
+import { matchesFilter } from "../messageFilter";
+import { isIdGreater } from "../messageIds";
 
 /** A change that the user made and that the server has not confirmed. */
 export type PendingChange =
@@ -20,7 +20,7 @@ export function isSameResolution(resolution: Resolution, otherResolution: Resolu
   return (
     resolution.userName === otherResolution.userName &&
     resolution.outcome === otherResolution.outcome &&
-    (resolution.note ?? "") === (otherResolution.note ?? "")
+    resolution.note === otherResolution.note
   );
 }
 

@@ -4,9 +4,9 @@ import { sessionEnded } from "@/features/auth/state";
 import { appActivityChanged, networkTypeChanged } from "@/features/connectivity/state";
 import type { MessageFilter } from "@/services/api/messagesApi";
 
-import { nextPageLoaded, type PageBoundary, refreshSucceeded } from "./actions";
-import { EMPTY_FILTER } from "./messageFilter";
-import type { IndexEntry } from "./messageIndex";
+import { nextPageLoaded, type PageBoundary, refreshSucceeded } from "../actions";
+import type { IndexEntry } from "../cache/messageIndex";
+import { EMPTY_FILTER } from "../messageFilter";
 
 export type NextPageStatus = "idle" | "loading" | "failed";
 

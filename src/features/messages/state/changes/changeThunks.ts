@@ -3,7 +3,7 @@ import type { MessageFilter } from "@/services/api/messagesApi";
 import type { ResolutionOutcome } from "@/services/api/schema";
 import type { AppThunk } from "@/store/types";
 
-import { selectMessageById } from "./messageSelectors";
+import { selectMessageById } from "../messageSelectors";
 import type { PendingChange } from "./pendingChange";
 import { changeQueued } from "./pendingChangesSlice";
 import { sendPendingChanges } from "./sendPendingChanges";
@@ -38,7 +38,8 @@ export function resolveMessage({ messageId, outcome, note = "" }: ResolveMessage
   return (dispatch, getState) => {
     const resolution = {
       outcome,
-      note: note.trim(),
+      // The server also returns a blank note as null.
+      note: note.trim() || null,
       userName: selectCurrentUser(getState())?.name ?? null,
       createdAt: new Date().toISOString(),
     };

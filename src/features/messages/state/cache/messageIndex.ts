@@ -2,7 +2,7 @@ import { parseISO } from "date-fns/parseISO";
 
 import type { Message } from "@/services/api/schema";
 
-import { isIdGreater } from "./messageIds";
+import { isIdGreater } from "../messageIds";
 
 /** A message's sort key. It never changes, so a list row can use it as a stable prop. */
 export interface IndexEntry {

@@ -4,17 +4,17 @@ import { selectAuthStatus } from "@/features/auth/state";
 import { reportUnexpectedError } from "@/services/api/reportUnexpectedError";
 import type { AppThunk, FeatureContext } from "@/store/types";
 
-import { nextPageLoaded, refreshSucceeded } from "./actions";
+import { nextPageLoaded, refreshSucceeded } from "../actions";
 import {
   messageFetched,
   messageNotFound,
   messageUpdated,
   summaryLoaded,
-} from "./messageCacheSlice";
-import { EMPTY_FILTER } from "./messageFilter";
-import { selectCanRequest, selectRevision, selectUnreadCount } from "./messageSelectors";
+} from "../cache/messageCacheSlice";
+import { selectIsSending, sendingFinished, sendingStarted } from "../changes/pendingChangesSlice";
+import { EMPTY_FILTER } from "../messageFilter";
+import { selectCanRequest, selectRevision, selectUnreadCount } from "../messageSelectors";
 import { summaryFailed } from "./messageSyncSlice";
-import { selectIsSending, sendingFinished, sendingStarted } from "./pendingChangesSlice";
 
 // messageCreated is absent: the cache counts a new message exactly, without a request.
 const invalidatesSummary = isAnyOf(
