@@ -37,7 +37,8 @@ async function startTestServers(): Promise<void> {
   runCommand(createServerCommand("database", prepareDatabase, serverOptions));
   runCommand({
     name: "export",
-    command: "expo export dev --platform web --output-dir dist",
+    command: "expo export --platform web",
+    cwd: "dev",
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: `http://${HOST}:${TEST_PORTS.server}` },
   });
 
