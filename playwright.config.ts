@@ -1,7 +1,7 @@
 import { defineConfig, type Project } from "@playwright/test";
 
 import { findChromium } from "./dev/scripts/prerequisites";
-import { API_URL, PREVIEW_URL } from "./e2e/support/urls";
+import { PREVIEW_URL } from "./e2e/support/urls";
 
 function createScreenshotProject(
   locale: string,
@@ -22,6 +22,7 @@ export default defineConfig({
   testDir: "e2e",
   outputDir: ".output/playwright",
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 120_000,

@@ -10,7 +10,7 @@ export function DesktopFrame({ apiUrl }: { apiUrl: string }): ReactElement {
       <aside className="panel">
         <h1>Watchpost preview</h1>
         <p>
-          The phone's services are fakes, set below. Send camera events from the{" "}
+          The phone’s services are fakes, set below. Send camera events from the{" "}
           <a href={`${apiUrl}/dev`} target="_blank" rel="noreferrer">
             simulator
           </a>

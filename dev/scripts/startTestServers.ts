@@ -19,10 +19,10 @@ const REDIS_DATABASE_INDEX = 15;
 function getServerEnvironment(): Record<string, string> {
   const databaseUrl = new URL(process.env.DATABASE_URL || "postgres:///watchpost");
   databaseUrl.pathname += "_e2e";
-  const { REDIS_URL } = process.env;
+  const redisUrl = process.env.REDIS_URL;
   return {
     DATABASE_URL: databaseUrl.href,
-    REDIS_URL: REDIS_URL ? new URL(`/${REDIS_DATABASE_INDEX}`, REDIS_URL).href : "",
+    REDIS_URL: redisUrl ? new URL(`/${REDIS_DATABASE_INDEX}`, redisUrl).href : "",
     DEV_DATA_DIRECTORY: DATA_DIRECTORY,
   };
 }

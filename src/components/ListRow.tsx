@@ -68,9 +68,10 @@ export function ListRow({
   if (!onPress) {
     return <View style={styles.row}>{content}</View>;
   }
+  const label = [title, subtitle, value].filter(Boolean).join(", ");
   return (
     <Touchable
-      aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
