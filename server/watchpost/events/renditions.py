@@ -50,7 +50,8 @@ def get_fitted_size(size: tuple[int, int], max_edge_px: int) -> tuple[int, int]:
 
 
 def render_full(content: bytes) -> bytes:
-    return _encode_jpeg(_decode_fitted(content, FULL_EDGE_PX), quality=FULL_QUALITY)
+    # At this size, optimizing doubles the encoding time to save 2% of the bytes.
+    return _encode_jpeg(_decode_fitted(content, FULL_EDGE_PX), quality=FULL_QUALITY, optimize=False)
 
 
 def render_preview(content: bytes, *, subject: Box | None, outline_color: str) -> bytes:
@@ -125,9 +126,9 @@ def _draw_outline(image: Image.Image, subject: Box, color: str) -> None:
     ImageDraw.Draw(image).rounded_rectangle(bounds, int(radius), outline=color, width=line_width)
 
 
-def _encode_jpeg(image: Image.Image, *, quality: int) -> bytes:
+def _encode_jpeg(image: Image.Image, *, quality: int, optimize: bool = True) -> bytes:
     # Pillow would copy the original's comment from info.
     image.info.clear()
     output = io.BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=True)
+    image.save(output, "JPEG", quality=quality, optimize=optimize)
     return output.getvalue()
