@@ -113,7 +113,7 @@ test("Image viewer", async ({ page, t, viewport, openMessage, captureScreen }) =
   await captureScreen("viewer-landscape");
 });
 
-test("Images that fail to load", async ({ page, t, openMessage, captureScreen }) => {
+test("Images that fail to load", async ({ page, t, viewport, openMessage, captureScreen }) => {
   await page.route(/\/images\/.*full/, (route) => route.abort());
   await page.route(/\/images\/.*preview/, (route) => route.abort());
   await openMessage(NO_HELMET_EVENT);
@@ -121,6 +121,9 @@ test("Images that fail to load", async ({ page, t, openMessage, captureScreen })
 
   await page.getByLabel(t("detail:image.label", { position: 1, total: 3 })).click();
   await captureScreen("viewer-failed");
+  await page.setViewportSize({ width: viewport.height, height: viewport.width });
+  await captureScreen("viewer-failed-landscape");
+  await page.setViewportSize(viewport);
 
   await page.unroute(/\/images\/.*preview/);
   await page.getByRole("button", { name: t("common:tryAgain") }).click();

@@ -9,6 +9,8 @@ import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Text } from "./Text";
 
+const MIN_WINDOW_HEIGHT_FOR_ICON = 480;
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
@@ -19,14 +21,15 @@ interface EmptyStateProps {
 /** Fills its parent when there is nothing to show, or when loading failed. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  const isCompact = useIsCompactLayout() || isLandscape;
+  const isCompact = useIsCompactLayout();
+  const isIconVisible = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <View style={styles.container}>
-      <View style={styles.ring}>
-        <IconCircle icon={icon} size={isCompact ? 48 : 96} />
-      </View>
+      {isIconVisible && (
+        <View style={styles.ring}>
+          <IconCircle icon={icon} size={isCompact ? 48 : 96} />
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>

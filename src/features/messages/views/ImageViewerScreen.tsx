@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { GalleryRefType } from "react-native-zoom-toolkit";
 
 import { Banner } from "@/components/Banner";
@@ -50,14 +50,14 @@ export function ImageViewerScreen({ route }: ScreenProps<"ImageViewer">): ReactE
         />
         {/* Not a part of the gallery's page, because the gallery takes every touch on its pages. */}
         {hasFailed && (
-          <View style={styles.failure}>
+          <ScrollView style={styles.failure} contentContainerStyle={styles.failureContent}>
             <EmptyState
               icon="image-broken-variant"
               title={t("image.loadFailed")}
               message={t("common:checkConnection")}
               action={{ ...retryAction, isBusy: viewModel.isRetrying }}
             />
-          </View>
+          </ScrollView>
         )}
         {(viewModel.areControlsVisible || hasFailed) && (
           <>
