@@ -26,6 +26,9 @@ jest.mock("expo-notifications", () => {
   };
 });
 
+// The entry never stops its features, whose intervals would keep Jest from exiting.
+jest.useFakeTimers();
+
 process.env.EXPO_PUBLIC_API_URL = "https://watchpost.example.com";
 const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 jest.requireActual("../../index");
