@@ -135,4 +135,9 @@ module.exports = defineConfig([
     files: JEST_FILES,
     ...jest.configs["flat/recommended"],
   },
+  {
+    // Only `npm run benchmark` installs these packages.
+    files: ["benchmarks/tus/**"],
+    rules: { "import/no-unresolved": "off" },
+  },
 ]);
