@@ -1,4 +1,5 @@
 import { AdminConsole, DESKTOP_VIEWPORT } from "../support/AdminConsole";
+import { createUniqueEmail } from "../support/mailbox";
 import { expect, test } from "../support/screenshotFixtures";
 
 test.use({ viewport: DESKTOP_VIEWPORT, deviceScaleFactor: 1 });
