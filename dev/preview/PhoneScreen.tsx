@@ -11,7 +11,8 @@ import { CONTROLS_ELEMENT_ID } from "./DesktopFrame";
 import { PhoneControls } from "./PhoneControls";
 import { SystemNotifications } from "./SystemNotifications";
 
-const INSETS = { top: 48, right: 0, bottom: 30, left: 0 };
+const PORTRAIT_INSETS = { top: 48, right: 0, bottom: 30, left: 0 };
+const LANDSCAPE_INSETS = { top: 0, right: 48, bottom: 20, left: 48 };
 
 interface PhoneScreenProps extends AppProps {
   fakes: PreviewServices;
@@ -25,7 +26,7 @@ export function PhoneScreen({ fakes, ...appProps }: PhoneScreenProps): ReactElem
 
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
-      <SafeAreaInsetsContext value={INSETS}>
+      <SafeAreaInsetsContext value={height > width ? PORTRAIT_INSETS : LANDSCAPE_INSETS}>
         <App {...appProps} />
         {createPortal(
           <>

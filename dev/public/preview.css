@@ -114,6 +114,12 @@ body {
   pointer-events: none;
 }
 
+@media (orientation: landscape) {
+  .status-bar {
+    display: none;
+  }
+}
+
 .status-bar span {
   flex: 1;
 }
@@ -154,6 +160,7 @@ body {
     system-ui,
     sans-serif;
   text-align: left;
+  white-space: pre-line;
   cursor: pointer;
 }
 
