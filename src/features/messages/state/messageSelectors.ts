@@ -5,12 +5,13 @@ import { selectIsAppActive, selectIsOnline } from "@/features/connectivity/state
 import type { Message } from "@/services/api/schema";
 import type { RootState } from "@/store/types";
 
-import { countEntriesThrough, type MessageIndex } from "./cache/messageIndex";
+import { countEntriesThrough, type MessageIndex, removeEntries } from "./cache/messageIndex";
 import { getRecord, type MessageTable } from "./cache/messageTable";
 import { applyChanges } from "./changes/pendingChange";
 import { selectPendingChanges } from "./changes/pendingChangesSlice";
+import { listHiddenIds } from "./list/hiddenIds";
 import { selectFilter, selectHasRefreshFailed, selectPageBoundary } from "./list/messageListSlice";
-import { isFilterEmpty, matchesFilter } from "./messageFilter";
+import { isFilterEmpty } from "./messageFilter";
 import { selectIsLive } from "./sync/messageSyncSlice";
 import { applyChangesToCounts, type UnreadCounts } from "./unreadCounts";
 
@@ -54,21 +55,24 @@ const selectLoadedEntries = createSelector([selectIndex, selectPageBoundary], (i
   return loadedCount < index.length ? index.slice(0, loadedCount) : index;
 });
 
-function haveSameEntries(index: MessageIndex, otherIndex: MessageIndex): boolean {
+function haveSameItems(items: readonly unknown[], otherItems: readonly unknown[]): boolean {
   return (
-    index.length === otherIndex.length &&
-    index.every((entry, position) => entry === otherIndex[position])
+    items.length === otherItems.length && items.every((item, index) => item === otherItems[index])
   );
 }
 
+const KEEP_EQUAL_RESULT = { memoizeOptions: { resultEqualityCheck: haveSameItems } };
+
+const selectHiddenIds = createSelector(
+  [selectTable, selectFilter, selectPendingChanges],
+  listHiddenIds,
+  KEEP_EQUAL_RESULT,
+);
+
 const selectFilteredEntries = createSelector(
-  [selectLoadedEntries, selectFilter, selectTable, selectPendingChanges],
-  (entries, filter, table, changes): MessageIndex =>
-    entries.filter((entry) => {
-      const record = getRecord(table, entry.id);
-      return record && matchesFilter(applyChanges(record.message, changes), filter);
-    }),
-  { memoizeOptions: { resultEqualityCheck: haveSameEntries } },
+  [selectLoadedEntries, selectHiddenIds],
+  removeEntries,
+  KEEP_EQUAL_RESULT,
 );
 
 /** Returns the Inbox's rows. The array changes only when a row is added or removed. */

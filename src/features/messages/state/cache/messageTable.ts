@@ -7,7 +7,7 @@ export interface MessageRecord {
   revision: number;
 }
 
-type Shard = readonly MessageRecord[];
+export type Shard = readonly MessageRecord[];
 
 /**
  * Records by message id, split into shards. An immutable update copies one shard, whereas an entity
@@ -18,7 +18,7 @@ export type MessageTable = readonly Shard[];
 // A prime, because a user's ids advance in steps of the site's member count.
 const SHARD_COUNT = 251;
 
-function getShardIndex(messageId: string): number {
+export function getShardIndex(messageId: string): number {
   return Number(messageId) % SHARD_COUNT;
 }
 
