@@ -93,7 +93,7 @@ FORMAT_MODULE_PATH = "config.formats"
 TIME_ZONE = _env.str("TIME_ZONE", default="UTC")
 
 AUTH_USER_MODEL = "accounts.User"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["watchpost.accounts.hashers.PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {
         "NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator",
