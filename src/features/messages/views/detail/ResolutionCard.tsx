@@ -29,7 +29,7 @@ export function ResolutionCard({ resolution, now }: ResolutionCardProps): ReactE
           {userName ? t("resolution.handledBy", { userName }) : t("resolution.handled")}
         </Text>
         <Text variant="caption">{summary}</Text>
-        {note !== "" && <Text style={styles.note}>{note}</Text>}
+        {note !== null && <Text style={styles.note}>{note}</Text>}
       </View>
     </View>
   );
