@@ -18,7 +18,7 @@ async function submitSignUp(
   await page.getByRole("button", { name: "Create account" }).click();
 }
 
-test("acceptance check 1: a new account opens an empty Inbox", async ({ phone, page }) => {
+test("a new account opens an empty Inbox", async ({ phone, page }) => {
   await submitSignUp(phone);
 
   await expect(page.getByText("No messages yet")).toBeVisible();

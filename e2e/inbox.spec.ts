@@ -62,7 +62,7 @@ test.describe("the camera filter", () => {
   });
 });
 
-test("a banner names an offline source until it is heard from again", async ({
+test("a banner names an offline source until its next heartbeat", async ({
   page,
   phone,
   request,

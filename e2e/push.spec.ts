@@ -1,10 +1,6 @@
 import { expect, test } from "./support/fixtures";
 
-test("acceptance check 6: a disabled type reaches the Inbox without a push", async ({
-  page,
-  phone,
-  site,
-}) => {
+test("a disabled type reaches the Inbox without a push", async ({ page, phone, site }) => {
   await phone.signIn(site.operator);
   await phone.openTab("Settings");
   await page.getByRole("button", { name: /Notification settings/ }).click();

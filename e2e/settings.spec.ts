@@ -29,7 +29,7 @@ async function chooseGermanAndDark(phone: Phone) {
   await page.getByRole("radio", { name: "Deutsch" }).click();
 }
 
-test("acceptance check 11: every screen is German and dark", async ({ phone, page, site }) => {
+test("every screen is German and dark", async ({ phone, page, site }) => {
   const pressButton = (name: string | RegExp) => page.getByRole("button", { name }).click();
   await site.postEvent({ type: "no_helmet", frames: ["no_helmet_1.jpg"] });
   await phone.signIn(site.operator);

@@ -29,7 +29,7 @@ test("the options override a scene's severity and frames", async ({ simulator, s
   await expect.poll(() => site.listMessages()).toMatchObject([{ severity: "info", images: [] }]);
 });
 
-test("a refused event shows the server's answer", async ({ simulator, page }) => {
+test("a refused event shows the response status", async ({ simulator, page }) => {
   await page.getByLabel("Source token").fill("unknown");
 
   await simulator.pressButton("Send event");

@@ -1,13 +1,13 @@
 import { randomBytes } from "node:crypto";
 
 import { expect, test } from "./support/fixtures";
-import { createVideoFile, MEGABYTE, UploadsTab } from "./support/UploadsTab";
+import { createVideoFile, MEBIBYTE, UploadsTab } from "./support/UploadsTab";
 import { API_URL } from "./support/urls";
 
 test("a 6 GB video shows the size limit and creates no upload", async ({ page, phone, site }) => {
   const uploads = await UploadsTab.open(phone, site);
 
-  await uploads.pickVideo(createVideoFile("week.mp4", 6 * 1024 * MEGABYTE));
+  await uploads.pickVideo(createVideoFile("week.mp4", 6 * 1024 * MEBIBYTE));
 
   await expect(page.getByText("“week.mp4” is over the 5 GB limit")).toBeVisible();
   await uploads.pressButton("OK");
@@ -21,7 +21,7 @@ test("airplane mode pauses an upload at 30%, and it continues from there", async
   const uploads = await UploadsTab.open(phone, site);
   const row = uploads.getRow("gate.mp4");
   await uploads.setSpeed("fast");
-  await uploads.pickVideo(createVideoFile("gate.mp4", 160 * MEGABYTE));
+  await uploads.pickVideo(createVideoFile("gate.mp4", 160 * MEBIBYTE));
   await uploads.waitForPercent("gate.mp4", 30);
 
   await phone.setNetworkType("none");
@@ -44,7 +44,7 @@ test("a shared video opens Uploads and is queued under its file name", async ({
   await phone.setNetworkType("none");
   await expect(page.getByText(/offline/i).first()).toBeVisible();
 
-  await uploads.shareVideos(createVideoFile("Főkapu #2.mov", MEGABYTE));
+  await uploads.shareVideos(createVideoFile("Főkapu #2.mov", MEBIBYTE));
 
   await expect(uploads.getRow("Főkapu #2.mov")).toBeVisible();
   await expect(uploads.getRow("Főkapu #2.mov")).toContainText("Queued");
@@ -53,7 +53,7 @@ test("a shared video opens Uploads and is queued under its file name", async ({
 test("videos shared while signed out upload after sign-in", async ({ page, phone, site }) => {
   await phone.launchApp();
   const uploads = new UploadsTab(phone);
-  await uploads.shareVideos(createVideoFile("a.mp4", MEGABYTE), createVideoFile("b.mp4", MEGABYTE));
+  await uploads.shareVideos(createVideoFile("a.mp4", MEBIBYTE), createVideoFile("b.mp4", MEBIBYTE));
   await expect(page.getByText("Sign in to upload the shared video.")).toBeVisible();
 
   await phone.submitSignIn(site.operator);
@@ -63,7 +63,7 @@ test("videos shared while signed out upload after sign-in", async ({ page, phone
 
 test("a video of several parts downloads unchanged", async ({ phone, request, site }) => {
   const uploads = await UploadsTab.open(phone, site);
-  const content = randomBytes(33 * MEGABYTE + 1);
+  const content = randomBytes(33 * MEBIBYTE + 1);
 
   await uploads.pickVideo(createVideoFile("gate.mp4", content));
   await uploads.waitForPercent("gate.mp4", 100);
@@ -80,7 +80,7 @@ test("a video of several parts downloads unchanged", async ({ phone, request, si
 test("swiping a running upload cancels it after confirmation", async ({ page, phone, site }) => {
   const uploads = await UploadsTab.open(phone, site);
   await uploads.setSpeed("slow");
-  await uploads.pickVideo(createVideoFile("gate.mp4", 160 * MEGABYTE));
+  await uploads.pickVideo(createVideoFile("gate.mp4", 160 * MEBIBYTE));
 
   await uploads.swipeRow("gate.mp4");
   await page.getByTestId("upload-swipe-action").tap();
@@ -96,7 +96,7 @@ test("an analysis that finishes on the website sends a push that opens its messa
   site,
 }) => {
   const uploads = await UploadsTab.open(phone, site);
-  await uploads.pickVideo(createVideoFile("yard.mp4", MEGABYTE));
+  await uploads.pickVideo(createVideoFile("yard.mp4", MEBIBYTE));
   await uploads.waitForPercent("yard.mp4", 100);
   await phone.setAppState("background");
 

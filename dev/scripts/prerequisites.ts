@@ -27,7 +27,7 @@ export function findChromium(): string {
 }
 
 /** Returns the directory with the executables of the server's virtual environment. */
-export function findServerExecutables(): string {
+export function findServerExecutableDirectory(): string {
   if (!which.sync("poetry", { nothrow: true })) {
     exitWithMessage("Poetry 2 is missing: see https://python-poetry.org/docs/#installation.");
   }

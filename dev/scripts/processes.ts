@@ -3,7 +3,7 @@ import path from "node:path";
 
 import concurrently from "concurrently";
 
-import { findServerExecutables } from "./prerequisites";
+import { findServerExecutableDirectory } from "./prerequisites";
 
 export interface Command {
   name: string;
@@ -12,7 +12,7 @@ export interface Command {
   env: Record<string, string>;
 }
 
-interface ServerOptions {
+export interface ServerOptions {
   host: string;
   port: number;
   env?: Record<string, string>;
@@ -31,6 +31,13 @@ export const EXPO_ENVIRONMENT = {
   NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --require promise.withresolvers/auto`,
 };
 
+/** Returns DATABASE_URL, or its default, with nameSuffix appended to the database name. */
+export function buildDatabaseUrl(nameSuffix: string): string {
+  const databaseUrl = new URL(process.env.DATABASE_URL || "postgres:///watchpost");
+  databaseUrl.pathname += nameSuffix;
+  return databaseUrl.href;
+}
+
 /** Returns command as it runs in server/, in its virtual environment, with the dev settings. */
 export function createServerCommand(
   name: string,
@@ -48,7 +55,7 @@ export function createServerCommand(
 }
 
 export function activateServerEnvironment(): void {
-  process.env.PATH = [findServerExecutables(), process.env.PATH].join(path.delimiter);
+  process.env.PATH = [findServerExecutableDirectory(), process.env.PATH].join(path.delimiter);
 }
 
 /** Without REDIS_URL the dev settings run tasks inside the server, so there is no worker. */
@@ -69,7 +76,7 @@ export function createServerCommands(options: ServerOptions, granianFlags = ""):
   ];
 }
 
-/** Runs command to its end, and exits this process if it fails. */
+/** Runs command synchronously, and exits this process if it fails. */
 export function runCommand({ command, cwd, env }: Command): void {
   const { status } = spawnSync(command, {
     cwd,
@@ -82,7 +89,7 @@ export function runCommand({ command, cwd, env }: Command): void {
   }
 }
 
-/** Runs commands together until Ctrl-C, or until one of them exits. */
+/** Runs commands concurrently until Ctrl-C, or until one of them exits. */
 export async function runUntilStopped(commands: Command[]): Promise<void> {
   const { result } = concurrently(commands, {
     killOthersOn: ["failure", "success"],

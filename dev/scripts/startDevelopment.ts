@@ -9,6 +9,7 @@ import {
   runCommand,
   runUntilStopped,
 } from "./processes";
+import { OPERATOR_LOGIN } from "./testLogins";
 
 const RELOAD_FLAGS =
   "--reload --reload-paths watchpost --reload-paths config --reload-paths ../dev/server";
@@ -27,7 +28,7 @@ async function startDevelopment(): Promise<void> {
 
   console.log(`
   Preview     http://${expoHost}:${preview}
-  Test login  operator@example.com / watchpost-dev (more in dev/README.md)
+  Test login  ${OPERATOR_LOGIN.email} / ${OPERATOR_LOGIN.password} (more in dev/README.md)
   Simulator   ${apiUrl}/dev
   Admin       ${apiUrl}/admin/
   Metro       http://${expoHost}:${metro} (for a development build on a phone)

@@ -5,6 +5,7 @@ import { TEST_PORTS } from "./ports";
 import { checkPortsAreFree } from "./prerequisites";
 import {
   activateServerEnvironment,
+  buildDatabaseUrl,
   createServerCommand,
   createServerCommands,
   EXPO_ENVIRONMENT,
@@ -17,11 +18,9 @@ const DATA_DIRECTORY = ".output/e2e";
 const REDIS_DATABASE_INDEX = 15;
 
 function getServerEnvironment(): Record<string, string> {
-  const databaseUrl = new URL(process.env.DATABASE_URL || "postgres:///watchpost");
-  databaseUrl.pathname += "_e2e";
   const redisUrl = process.env.REDIS_URL;
   return {
-    DATABASE_URL: databaseUrl.href,
+    DATABASE_URL: buildDatabaseUrl("_e2e"),
     REDIS_URL: redisUrl ? new URL(`/${REDIS_DATABASE_INDEX}`, redisUrl).href : "",
     DEV_DATA_DIRECTORY: DATA_DIRECTORY,
   };
@@ -42,7 +41,7 @@ async function startTestServers(): Promise<void> {
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: `http://${HOST}:${TEST_PORTS.server}` },
   });
 
-  // Playwright waits for the preview, which therefore starts once the server answers.
+  // Playwright waits for the preview, which therefore starts once the server responds.
   const waitForServer = `wait-on http-get://${HOST}:${TEST_PORTS.server}/health`;
   const servePreview = `sirv dev/dist --single --quiet --host ${HOST} --port ${TEST_PORTS.preview}`;
   await runUntilStopped([

@@ -47,8 +47,8 @@ for (const kind of ["generic", "hikvision", "frigate"]) {
   test(`new ${kind} source`, async ({ page, captureScreen }) => {
     const admin = new AdminConsole(page);
     await admin.logIn();
-    const site = await admin.createSite("Container port");
-    const fields = new URLSearchParams({ site, kind, name: "Gate recorder" });
+    const siteId = await admin.createSite("Container port");
+    const fields = new URLSearchParams({ site: siteId, kind, name: "Gate recorder" });
     await admin.openPage(`sites/eventsource/add/?${fields}`);
     await page.locator("[name=_save]").click();
     await expect(page).toHaveTitle(/Gate recorder/);

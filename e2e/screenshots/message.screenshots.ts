@@ -77,13 +77,13 @@ test("Message detail: snoozing", async ({ page, t, openMessage, captureScreen })
 
 test("Message detail: not loaded", async ({ page, phone, site, t, captureScreen }) => {
   await phone.signIn(site.operator);
-  const pendingRequest = new Promise((resolve) => {
+  const pendingRoute = new Promise((resolve) => {
     void page.route(MESSAGE_ROUTE, (route) =>
       route.request().isNavigationRequest() ? route.continue() : resolve(route),
     );
   });
   await page.goto("/messages/999999999");
-  const route = await pendingRequest;
+  const route = await pendingRoute;
   await captureScreen("detail-loading");
 
   await route.abort();

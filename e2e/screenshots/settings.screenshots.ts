@@ -1,5 +1,5 @@
 import { expect, test } from "../support/screenshotFixtures";
-import { createVideoFile, MEGABYTE, UploadsTab } from "../support/UploadsTab";
+import { createVideoFile, MEBIBYTE, UploadsTab } from "../support/UploadsTab";
 import { API_URL } from "../support/urls";
 
 test("Settings and its sheets", async ({ phone, page, site, t, captureScreen }) => {
@@ -85,7 +85,7 @@ test("Account without a site", async ({ phone, page, site, captureScreen }) => {
 test("Sign out with an unfinished upload", async ({ phone, page, site, t, captureScreen }) => {
   await page.route(`${API_URL}/uploads`, () => undefined);
   const uploads = await UploadsTab.open(phone, site);
-  await uploads.pickVideo(createVideoFile("yard.mp4", MEGABYTE));
+  await uploads.pickVideo(createVideoFile("yard.mp4", MEBIBYTE));
   await expect(uploads.getRow("yard.mp4")).toBeVisible();
   await phone.openTab("Settings");
   await page.getByRole("button", { name: t("settings:signOut.action") }).click();

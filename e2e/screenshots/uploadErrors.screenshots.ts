@@ -2,7 +2,7 @@ import type { UploadError } from "@/features/uploads/state/Upload";
 import type { ImportError } from "@/features/uploads/state/videoImport/videoImportSlice";
 
 import { expect, test } from "../support/screenshotFixtures";
-import { createVideoFile, MEGABYTE, UploadsTab } from "../support/UploadsTab";
+import { createVideoFile, MEBIBYTE, UploadsTab } from "../support/UploadsTab";
 import { API_URL } from "../support/urls";
 
 const FILE_NAME = "lobby-friday.mp4";
@@ -28,17 +28,17 @@ test("files that create no upload", async ({ page, phone, site, captureScreen })
   await phone.selectControlOption("Photo permission", "unreadable");
   await uploads.chooseGallery();
   await captureDialog("unreadable");
-  await shareFile("yard-month.mp4", 6 * 1024 * MEGABYTE);
+  await shareFile("yard-month.mp4", 6 * 1024 * MEBIBYTE);
   await captureDialog("tooLarge");
-  await shareFile("site-plan.pdf", MEGABYTE);
+  await shareFile("site-plan.pdf", MEBIBYTE);
   await captureDialog("notVideo");
   await shareFile("export.mp4", 0);
   await captureDialog("empty");
   await phone.selectControlOption("Disk", "full");
-  await shareFile(FILE_NAME, MEGABYTE);
+  await shareFile(FILE_NAME, MEBIBYTE);
   await captureDialog("diskFull");
   await phone.selectControlOption("Video duration", "overLimit");
-  await shareFile(FILE_NAME, MEGABYTE);
+  await shareFile(FILE_NAME, MEBIBYTE);
   await captureDialog("tooLong");
 });
 
@@ -62,7 +62,7 @@ test("failed uploads", async ({ page, phone, site, captureScreen }) => {
   }
 
   await rejectNextRequest("/uploads", 400, "quota_exceeded");
-  await uploads.shareVideos(createVideoFile(FILE_NAME, 86 * MEGABYTE));
+  await uploads.shareVideos(createVideoFile(FILE_NAME, 86 * MEBIBYTE));
   await uploads.getRow(FILE_NAME).click();
   await captureFailure("quotaExceeded");
 

@@ -1,7 +1,7 @@
 import type { Route } from "@playwright/test";
 
 import { expect, test } from "../support/screenshotFixtures";
-import { createVideoFile, MEGABYTE, UploadsTab } from "../support/UploadsTab";
+import { createVideoFile, MEBIBYTE, UploadsTab } from "../support/UploadsTab";
 
 const GATE = "gate-north-0108.mp4";
 const DOCK = "dock-night-shift.mov";
@@ -22,17 +22,17 @@ test("empty list, source sheet and preparation", async ({ page, phone, site, cap
 
 test("a list in several states", async ({ phone, site, captureScreen }) => {
   const uploads = await UploadsTab.open(phone, site);
-  await uploads.shareVideos(createVideoFile(YARD, 47 * MEGABYTE));
+  await uploads.shareVideos(createVideoFile(YARD, 47 * MEBIBYTE));
   await uploads.waitForPercent(YARD, 100);
   await uploads.setSpeed("fast");
-  await uploads.shareVideos(createVideoFile(LOBBY, 86 * MEGABYTE));
+  await uploads.shareVideos(createVideoFile(LOBBY, 86 * MEBIBYTE));
   await uploads.waitForPercent(LOBBY, 5);
   await phone.selectControlOption("Disk", "full");
   await expect(uploads.getRow(LOBBY)).toContainText(uploads.t("state.failed"));
   await phone.selectControlOption("Disk", "free");
   await uploads.shareVideos(
-    createVideoFile(GATE, 400 * MEGABYTE),
-    createVideoFile(DOCK, 3_480 * MEGABYTE),
+    createVideoFile(GATE, 400 * MEBIBYTE),
+    createVideoFile(DOCK, 3_480 * MEBIBYTE),
   );
   await uploads.waitForPercent(GATE, 15);
   await captureScreen("uploads-list");
@@ -48,8 +48,8 @@ test("uploading, paused and cancelled", async ({ page, phone, site, t, captureSc
   await uploads.setSpeed("fast");
   await phone.selectControlOption("Video duration", "long");
   await uploads.shareVideos(
-    createVideoFile(GATE, 400 * MEGABYTE),
-    createVideoFile(DOCK, 860 * MEGABYTE),
+    createVideoFile(GATE, 400 * MEBIBYTE),
+    createVideoFile(DOCK, 860 * MEBIBYTE),
   );
   await uploads.getRow(DOCK).click();
   await captureScreen("upload-detail-queued");
@@ -70,7 +70,7 @@ test("uploading, paused and cancelled", async ({ page, phone, site, t, captureSc
   await uploads.pressButton(t("back"));
 
   await phone.selectControlOption("Part requests", "fail");
-  await uploads.shareVideos(createVideoFile(YARD, 4_800 * MEGABYTE));
+  await uploads.shareVideos(createVideoFile(YARD, 4_800 * MEBIBYTE));
   await expect(page.getByText(/\(2\D+5\)/)).toBeVisible();
   await captureScreen("uploads-other-states");
   await uploads.getRow(YARD).click();
@@ -83,8 +83,8 @@ test("waiting for a connection and for Wi-Fi", async ({ page, phone, site, t, ca
   await page.getByRole("switch", { name: t("settings:wifiOnly") }).click();
   await uploads.setSpeed("fast");
   await uploads.shareVideos(
-    createVideoFile(GATE, 120 * MEGABYTE),
-    createVideoFile(DOCK, 860 * MEGABYTE),
+    createVideoFile(GATE, 120 * MEBIBYTE),
+    createVideoFile(DOCK, 860 * MEBIBYTE),
   );
   await uploads.waitForPercent(GATE, 20);
 
@@ -103,13 +103,13 @@ test("waiting for a connection and for Wi-Fi", async ({ page, phone, site, t, ca
 
 test("completing and completed", async ({ page, phone, site, captureScreen }) => {
   const uploads = await UploadsTab.open(phone, site);
-  const heldRoute = new Promise<Route>(
+  const pendingRoute = new Promise<Route>(
     (resolve) => void page.route("**/uploads/*/complete", resolve),
   );
   await phone.selectControlOption("Video duration", "long");
-  await uploads.shareVideos(createVideoFile(YARD, 47 * MEGABYTE));
+  await uploads.shareVideos(createVideoFile(YARD, 47 * MEBIBYTE));
   await uploads.getRow(YARD).click();
-  const route = await heldRoute;
+  const route = await pendingRoute;
   await captureScreen("upload-detail-completing");
 
   await route.continue();

@@ -1,9 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
+import { ADMINISTRATOR_LOGIN } from "../../dev/scripts/testLogins";
 import { API_URL } from "./urls";
-
-/** The development server's administrator; see dev/README.md. */
-const ADMINISTRATOR = { email: "admin@example.com", password: "watchpost-dev" };
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -17,8 +15,8 @@ export class AdminConsole {
 
   async logIn() {
     await this.openPage();
-    await this.page.locator("#id_username").fill(ADMINISTRATOR.email);
-    await this.page.locator("#id_password").fill(ADMINISTRATOR.password);
+    await this.page.locator("#id_username").fill(ADMINISTRATOR_LOGIN.email);
+    await this.page.locator("#id_password").fill(ADMINISTRATOR_LOGIN.password);
     await this.page.locator("#id_password").press("Enter");
     await expect(this.page).toHaveURL(`${API_URL}/admin/`);
   }

@@ -10,13 +10,18 @@ import { API_URL } from "./urls";
 const FRAME_DIRECTORY = path.resolve(__dirname, "../../dev/frames");
 const FRAMES = JSON.parse(readFileSync(path.join(FRAME_DIRECTORY, "frames.json"), "utf8"));
 
-export interface Member {
+interface Member {
   name: string;
   email: string;
   password: string;
   accessToken: string;
   refreshToken: string;
   user: User;
+}
+
+interface SiteOptions {
+  memberCount: number;
+  isSourceOffline?: boolean;
 }
 
 interface EventOptions extends Record<string, unknown> {
@@ -34,7 +39,7 @@ export class TestSite {
     readonly members: Member[],
   ) {}
 
-  static async create(request: APIRequestContext, options = { memberCount: 2 }) {
+  static async create(request: APIRequestContext, options: SiteOptions = { memberCount: 2 }) {
     const response = await request.post(`${API_URL}/dev/sites`, { data: options });
     await expect(response).toBeOK();
     const { sourceToken, analysisServiceToken, members } = await response.json();

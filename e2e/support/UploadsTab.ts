@@ -9,7 +9,7 @@ import type { Phone } from "./Phone";
 import type { TestSite } from "./TestSite";
 import { dragFingers } from "./touch";
 
-export const MEGABYTE = 1024 ** 2;
+export const MEBIBYTE = 1024 ** 2;
 
 /** Writes `content`, or a sparse file of that many bytes, into the test's output directory. */
 export function createVideoFile(fileName: string, content: Buffer | number) {

@@ -1,4 +1,4 @@
-import { type BrowserContext, expect, test as base } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 
 import { Phone } from "./Phone";
 import { TestSite } from "./TestSite";
@@ -21,7 +21,7 @@ export const test = base.extend<Fixtures>({
   },
 
   secondPhone: async ({ browser }, provide) => {
-    const context: BrowserContext = await browser.newContext();
+    const context = await browser.newContext();
     await provide(new Phone(await context.newPage()));
     await context.close();
   },

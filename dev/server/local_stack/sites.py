@@ -1,4 +1,4 @@
-"""What a client needs to know about a site that LocalStack.create_site has created."""
+"""The ids and credentials of a site that LocalStack.create_site has created."""
 
 from dataclasses import dataclass
 

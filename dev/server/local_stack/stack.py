@@ -12,13 +12,16 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from local_stack.database import create_temporary_database
-from local_stack.process_factory import SERVER_DIRECTORY, ProcessFactory, create_redis
+from local_stack.process_factory import (
+    SERVER_DIRECTORY,
+    THREAD_COUNT_BY_QUEUE,
+    ProcessFactory,
+    create_redis,
+)
 from local_stack.processes import LOOPBACK_HOST, Process, find_free_port
 from local_stack.push_gateway import PushGateway, serve_push_gateway
 from local_stack.seaweedfs import run_seaweedfs
 from local_stack.sites import Member, Site
-
-QUEUE_NAMES = ("push", "default")
 
 
 @dataclass(frozen=True, repr=False)
@@ -115,7 +118,7 @@ def run_local_stack(
             servers=[factory.create_server(index, port) for index, port in enumerate(server_ports)],
             workers_by_queue={
                 name: [factory.create_worker(name, index) for index in range(workers_per_queue)]
-                for name in QUEUE_NAMES
+                for name in THREAD_COUNT_BY_QUEUE
             },
             beat=factory.create_beat(directory / "beat-schedule"),
         )

@@ -1,4 +1,4 @@
-"""Every route against every caller that it must refuse or keep apart from other tenants."""
+"""Every route against every caller that it must refuse or isolate from other tenants."""
 
 import re
 

@@ -1,4 +1,4 @@
-"""Requests that would exhaust memory are refused while the process cannot allocate much."""
+"""Requests that would exhaust memory are refused without allocating over MEMORY_CAP_BYTES."""
 
 import base64
 import json

@@ -1,4 +1,4 @@
-"""The alert path, as an event source and a phone see it."""
+"""The HTTP and WebSocket requests of an event source and of the app."""
 
 import io
 import json

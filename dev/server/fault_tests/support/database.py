@@ -1,4 +1,4 @@
-"""Observes and disturbs the stack's own database, and no other one on its PostgreSQL server."""
+"""Queries and injects faults into the stack's own database, and no other on its server."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -20,7 +20,7 @@ _CREATE_BLOCKING_TRIGGER = sql.SQL("""
 
 
 def terminate_connections(stack: LocalStack) -> None:
-    with _connect_database(stack) as connection:
+    with _connect_to_database(stack) as connection:
         connection.execute("""
             SELECT pg_terminate_backend(pid) FROM pg_stat_activity
             WHERE datname = current_database() AND backend_type = 'client backend'
@@ -30,7 +30,7 @@ def terminate_connections(stack: LocalStack) -> None:
 
 def wait_for_empty_outbox(stack: LocalStack) -> None:
     query = "SELECT FROM push_pushdelivery WHERE status = 'pending' LIMIT 1"
-    with _connect_database(stack) as connection:
+    with _connect_to_database(stack) as connection:
         wait_until(
             lambda: connection.execute(query).rowcount == 0,
             "no push delivery is pending",
@@ -42,7 +42,7 @@ def wait_for_empty_outbox(stack: LocalStack) -> None:
 def block_updates(stack: LocalStack, *, table: str, column: str) -> Iterator[None]:
     """Make every UPDATE of column wait, which stops a request at an exact statement."""
     names = {"table": sql.Identifier(table), "column": sql.Identifier(column)}
-    with _connect_database(stack) as connection:
+    with _connect_to_database(stack) as connection:
         connection.execute("SELECT pg_advisory_lock(1)")
         connection.execute(_CREATE_BLOCKING_TRIGGER.format(**names))
         try:
@@ -55,9 +55,9 @@ def block_updates(stack: LocalStack, *, table: str, column: str) -> Iterator[Non
 def wait_for_blocked_update(stack: LocalStack) -> None:
     query = """SELECT FROM pg_stat_activity
                WHERE datname = current_database() AND wait_event = 'advisory'"""
-    with _connect_database(stack) as connection:
+    with _connect_to_database(stack) as connection:
         wait_until(lambda: connection.execute(query).rowcount > 0, "an UPDATE is blocked")
 
 
-def _connect_database(stack: LocalStack) -> psycopg.Connection:
+def _connect_to_database(stack: LocalStack) -> psycopg.Connection:
     return psycopg.connect(stack.database_url, autocommit=True)

@@ -1,4 +1,4 @@
-"""The upload path, as the app and the analysis website see it."""
+"""The upload requests of the app and of the analysis website."""
 
 import hashlib
 import random
@@ -17,7 +17,7 @@ PART_SIZE_BYTES = 16 * 1024**2
 # More than the sockets buffer, so the server is writing the part by the time these are sent.
 PARTIAL_SIZE_BYTES = 12 * 1024**2
 
-_random = random.Random(0)  # noqa: S311 (the content is no secret)
+_random = random.Random(0)  # noqa: S311 (not a secret)
 PARTS = {
     1: _random.randbytes(PART_SIZE_BYTES),
     2: _random.randbytes(PART_SIZE_BYTES),
