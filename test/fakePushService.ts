@@ -47,6 +47,7 @@ export function createFakePushService(initialState: Partial<FakePushState> = {})
   const receiveListeners = new Set<PayloadListener>();
   const tapListeners = new Set<PayloadListener>();
   let launchPayload: PushPayload | null = null;
+  let isDisplayEnabled = true;
 
   return {
     state,
@@ -69,6 +70,9 @@ export function createFakePushService(initialState: Partial<FakePushState> = {})
     },
     onTokenChange: (listener) => addListener(tokenListeners, listener),
     onReceive: (listener) => addListener(receiveListeners, listener),
+    setForegroundDisplayEnabled(isEnabled) {
+      isDisplayEnabled = isEnabled;
+    },
     onTap(listener) {
       if (launchPayload) {
         listener(launchPayload);
@@ -84,8 +88,11 @@ export function createFakePushService(initialState: Partial<FakePushState> = {})
       state.badgeCount = 0;
     },
     emitNotification(payload) {
-      state.deliveredPayloads.push(payload);
+      // Both platforms report a notification before they display it.
       receiveListeners.forEach((listener) => listener(payload));
+      if (isDisplayEnabled) {
+        state.deliveredPayloads.push(payload);
+      }
     },
     emitTap(payload) {
       if (tapListeners.size === 0) {

@@ -54,6 +54,7 @@ export function createBrowserPushService({ apiUrl }: { apiUrl: string }): Browse
   const state = createObservableValue(readState());
   const receivedPayload = createObservableValue<PushPayload | null>(null);
   const tappedPayload = createObservableValue<PushPayload | null>(null);
+  let isDisplayEnabled = true;
 
   function updateState(changes: Partial<NotificationState>): void {
     state.setValue({ ...state.getValue(), ...changes });
@@ -63,7 +64,7 @@ export function createBrowserPushService({ apiUrl }: { apiUrl: string }): Browse
   function deliverPush(push: GatewayPush): void {
     const { permission, receivedCount, notifications } = state.getValue();
     updateState({ receivedCount: receivedCount + 1 });
-    if (permission === "granted") {
+    if (permission === "granted" && isDisplayEnabled) {
       updateState({ notifications: [...notifications, { ...push, id: nanoid() }] });
       receivedPayload.setValue(push.payload);
     }
@@ -108,6 +109,9 @@ export function createBrowserPushService({ apiUrl }: { apiUrl: string }): Browse
     // The preview's token never changes.
     onTokenChange: () => () => undefined,
     onReceive: (listener) => receivedPayload.subscribe((payload) => payload && listener(payload)),
+    setForegroundDisplayEnabled(isEnabled) {
+      isDisplayEnabled = isEnabled;
+    },
     onTap: (listener) => tappedPayload.subscribe((payload) => payload && listener(payload)),
     setBadgeCount: () => Promise.resolve(),
     clearNotifications: async () => updateState({ notifications: [] }),

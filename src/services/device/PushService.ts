@@ -21,6 +21,8 @@ export interface PushService {
   onTokenChange(listener: () => void): Unsubscribe;
   /** Reports notifications that arrive while the app is in the foreground. */
   onReceive(listener: (payload: PushPayload) => void): Unsubscribe;
+  /** Sets whether notifications that arrive in the foreground are displayed. Initially true. */
+  setForegroundDisplayEnabled(isEnabled: boolean): void;
   /** Reports each tap once, including the tap that launched the app. */
   onTap(listener: (payload: PushPayload) => void): Unsubscribe;
   /** Sets the number on the iOS app icon. Android derives its badge from the notifications. */

@@ -10,6 +10,12 @@ import type { ChannelNames, PushPermission, PushService, PushToken } from "./Pus
 
 export const TOKEN_TIMEOUT_MS = 30_000;
 const CRITICAL_VIBRATION_PATTERN_MS = [0, 400, 200, 400, 200, 400];
+const HIDDEN_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: false,
+  shouldShowList: false,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
 
 function getPayload(notification: Notifications.Notification): PushPayload | null {
   return parsePushPayload(notification.request.content.data);
@@ -26,6 +32,12 @@ async function getForegroundBehavior(
     // In the foreground the app sets the badge from its own unread count.
     shouldSetBadge: false,
   };
+}
+
+function setForegroundDisplayEnabled(isEnabled: boolean): void {
+  Notifications.setNotificationHandler({
+    handleNotification: isEnabled ? getForegroundBehavior : async () => HIDDEN_BEHAVIOR,
+  });
 }
 
 /** The server names a notification's channel by its severity. */
@@ -133,7 +145,7 @@ async function setBadgeCount(count: number): Promise<void> {
 
 export function createExpoPushService(): PushService {
   let knownToken: string | null = null;
-  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+  setForegroundDisplayEnabled(true);
 
   return {
     configureChannels,
@@ -154,6 +166,7 @@ export function createExpoPushService(): PushService {
       return () => subscription.remove();
     },
     onReceive: subscribeToNotifications,
+    setForegroundDisplayEnabled,
     onTap: subscribeToTaps,
     setBadgeCount,
     async clearNotifications() {

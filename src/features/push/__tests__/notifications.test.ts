@@ -1,4 +1,4 @@
-import { expireSession, signOut } from "@/features/auth/state";
+import { expireSession, selectCurrentUser, sessionStarted, signOut } from "@/features/auth/state";
 import { selectTappedMessageId, tappedMessageOpened } from "@/features/push/state";
 import { createTestServices } from "@test/createTestServices";
 import { buildPushPayload } from "@test/factories/push";
@@ -58,7 +58,7 @@ describe("sign-out", () => {
     expect(services.push.state).toMatchObject({ deliveredPayloads: [], badgeCount: 0 });
   });
 
-  it("also clears a notification that arrives afterwards", async () => {
+  it("hides a notification that arrives afterwards", async () => {
     const { store, services } = await signInAndSettle();
     await store.dispatch(signOut());
 
@@ -66,5 +66,17 @@ describe("sign-out", () => {
     await flushPromises();
 
     expect(services.push.state.deliveredPayloads).toEqual([]);
+  });
+
+  it("hides notifications only until the next sign-in", async () => {
+    const { store, services } = await signInAndSettle();
+    const user = selectCurrentUser(store.getState())!;
+    await store.dispatch(signOut());
+    store.dispatch(sessionStarted({ user }));
+
+    services.push.emitNotification(payload);
+    await flushPromises();
+
+    expect(services.push.state.deliveredPayloads).toEqual([payload]);
   });
 });

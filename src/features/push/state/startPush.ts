@@ -45,16 +45,19 @@ export function startPush(context: FeatureContext): Unsubscribe {
   }
 
   function handleNotification(payload: PushPayload): void {
-    const authStatus = selectAuthStatus(getState());
-    if (authStatus === "signedIn" && selectIsAppActive(getState())) {
+    if (selectAuthStatus(getState()) === "signedIn" && selectIsAppActive(getState())) {
       dispatch(pushReceived(payload));
-    } else if (authStatus === "signedOut") {
-      // The gateway still held this push for the user who has signed out.
-      clearNotifications();
     }
   }
 
   startListening({ actionCreator: sessionEnded, effect: clearNotifications });
+  // The gateway may still hold pushes for the user who has signed out.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectAuthStatus(state) !== selectAuthStatus(previousState),
+    effect: () =>
+      services.push.setForegroundDisplayEnabled(selectAuthStatus(getState()) === "signedIn"),
+  });
   startListening({
     matcher: isAnyOf(sessionStarted, appActivityChanged, networkTypeChanged),
     effect: () => dispatch(refreshPushSettings()),

@@ -133,3 +133,17 @@ it.each([
     );
   },
 );
+
+it("hides a foreground notification while the display is disabled", async () => {
+  const handler = nativeModules.ExpoNotificationsHandlerModule;
+  createExpoPushService().setForegroundDisplayEnabled(false);
+
+  await handler.emit("onHandleNotification", { id: "1", notification: buildNotification() });
+
+  expect(handler.handleNotificationAsync).toHaveBeenCalledWith("1", {
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  });
+});
