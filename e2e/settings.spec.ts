@@ -60,7 +60,9 @@ test("language and appearance chosen offline survive a relaunch", async ({ phone
   await phone.signIn(site.operator);
   await phone.setNetworkType("none");
   await chooseGermanAndDark(phone);
-  await expectDarkScreen(page, "Einstellungen");
+  await expect
+    .poll(() => page.evaluate(() => localStorage["watchpost.settings"]))
+    .toContain("dark");
 
   await phone.launchApp();
 
@@ -74,6 +76,9 @@ test("language and appearance follow the account to another phone", async ({
 }) => {
   await phone.signIn(site.operator);
   await chooseGermanAndDark(phone);
+  const getAccount = async () =>
+    (await site.sendRequest(site.operator.accessToken, "GET", "/account")).json();
+  await expect.poll(getAccount).toMatchObject({ locale: "de", theme: "dark" });
 
   await secondPhone.signIn(site.operator);
 

@@ -23,6 +23,7 @@ test("airplane mode pauses an upload at 30%, and it continues from there", async
   await uploads.setSpeed("fast");
   await uploads.pickVideo(createVideoFile("gate.mp4", 160 * MEBIBYTE));
   await uploads.waitForPercent("gate.mp4", 30);
+  await uploads.setSpeed("slow");
 
   await phone.setNetworkType("none");
   await expect(row).toContainText("Paused");
