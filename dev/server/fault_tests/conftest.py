@@ -24,6 +24,8 @@ def file_system_stack(log_directory):
 
 @pytest.fixture(scope="session")
 def s3_stack(log_directory):
+    if not shutil.which("weed"):
+        pytest.skip("S3 storage needs SeaweedFS: weed is not on PATH")
     with run_local_stack(
         log_directory=log_directory / "s3", server_count=2, workers_per_queue=2, use_s3=True
     ) as stack:
