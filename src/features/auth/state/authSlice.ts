@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { User } from "@/services/api/schema";
 
-export type AuthStatus = "restoring" | "signedOut" | "signedIn";
+type AuthStatus = "restoring" | "signedOut" | "signedIn";
 export type SessionEndReason = "signOut" | "expired" | "accountDeleted";
 
 export interface AuthState {

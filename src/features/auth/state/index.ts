@@ -3,7 +3,6 @@ import type { PersistedSlice } from "@/store/types";
 import { authSlice, type AuthState } from "./authSlice";
 
 export {
-  type AuthStatus,
   selectAuthStatus,
   selectCurrentUser,
   selectSessionEndReason,

@@ -7,7 +7,7 @@ import { EMPTY_CACHE, type MessageCache, storeFetchedMessage } from "./cache/mes
 import { getRecord } from "./cache/messageTable";
 import type { PendingChangesState } from "./changes/pendingChangesSlice";
 
-export const MAX_STORED_MESSAGE_COUNT = 500;
+const MAX_STORED_MESSAGE_COUNT = 500;
 // AsyncStorage on Android cannot read a value larger than SQLite's 2 MB cursor window.
 export const MAX_STORED_JSON_LENGTH = 1_500_000;
 

@@ -5,11 +5,7 @@ import { pushSlice } from "./pushSlice";
 import { snoozesSlice, type SnoozesState } from "./snoozesSlice";
 
 export { requestPushPermission, sendTestPush } from "./deviceThunks";
-export {
-  type PreferencesStatus,
-  selectPreferences,
-  selectPreferencesStatus,
-} from "./preferencesSlice";
+export { selectPreferences, selectPreferencesStatus } from "./preferencesSlice";
 export { loadPreferences, setEventTypeEnabled, setPushEnabled } from "./preferencesThunks";
 export { selectIsPushUnavailable } from "./pushSelectors";
 export {

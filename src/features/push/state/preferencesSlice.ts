@@ -3,7 +3,7 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 import { sessionEnded } from "@/features/auth/state";
 import type { EventType, Preferences } from "@/services/api/schema";
 
-export type PreferencesStatus = "loading" | "loaded" | "failed";
+type PreferencesStatus = "loading" | "loaded" | "failed";
 
 export interface PreferenceChange {
   id: string;

@@ -17,7 +17,7 @@ import {
   selectScrollAnchor,
 } from "./messageListSlice";
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 const MAX_REFRESH_MESSAGE_COUNT = 1_000;
 
 type Page = Pick<MessageRange, "messages" | "end">;

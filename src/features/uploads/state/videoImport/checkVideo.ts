@@ -3,7 +3,7 @@ import type { IncomingVideo } from "@/services/device/uploads/IncomingVideo";
 import type { VideoMetadata } from "../Upload";
 
 export const MAX_SIZE_BYTES = 5_368_709_120;
-export const MAX_DURATION_SEC = 86_400;
+const MAX_DURATION_SEC = 86_400;
 
 /** Types that leave open whether a file is a video, so that its extension decides. */
 const GENERIC_MIME_TYPES = [
