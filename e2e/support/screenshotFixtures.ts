@@ -14,6 +14,7 @@ interface ScreenshotFixtures {
 }
 
 async function waitForImagesAndTransitions(page: Page) {
+  await page.waitForLoadState();
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
       // A lazy image outside the screen would never complete.
