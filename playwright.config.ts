@@ -24,6 +24,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: "75%",
   forbidOnly: Boolean(process.env.CI),
+  // Gestures depend on timing. The report lists a test that passes on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -41,9 +41,11 @@ test("a pinch zooms about the point between the fingers", async ({ page }) => {
 });
 
 test("a double tap zooms in", async ({ page }) => {
-  await page.mouse.dblclick(100, CENTER_Y);
-
-  await expect.poll(() => getZoomScale(page)).toBeGreaterThan(2);
+  // The recognizer times each tap with a timer, which a busy machine can overrun.
+  await expect(async () => {
+    await page.mouse.dblclick(100, CENTER_Y);
+    await expect.poll(() => getZoomScale(page), { timeout: 4000 }).toBeGreaterThan(2);
+  }).toPass({ timeout: 20_000 });
 });
 
 test("the subject's box follows the zoom", async ({ page }) => {

@@ -60,9 +60,7 @@ test("language and appearance chosen offline survive a relaunch", async ({ phone
   await phone.signIn(site.operator);
   await phone.setNetworkType("none");
   await chooseGermanAndDark(phone);
-  await expect
-    .poll(() => page.evaluate(() => localStorage["watchpost.settings"]))
-    .toContain("dark");
+  await phone.waitForStoredSlice("settings", { locale: "de", theme: "dark" });
 
   await phone.launchApp();
 

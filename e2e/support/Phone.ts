@@ -12,6 +12,13 @@ export class Phone {
     await this.page.goto("/");
   }
 
+  /** Writes to storage are throttled, so a restart must wait for the values that it depends on. */
+  async waitForStoredSlice(sliceName: string, expectedValues: Record<string, unknown>) {
+    const readItem = () =>
+      this.page.evaluate((key) => JSON.parse(localStorage[key] ?? "{}"), `watchpost.${sliceName}`);
+    await expect.poll(readItem).toMatchObject({ value: expectedValues });
+  }
+
   async submitSignIn({ email, password }: { email: string; password: string }) {
     await this.page.getByTestId("sign-in-email").fill(email);
     await this.page.getByTestId("sign-in-password").fill(password);
@@ -26,6 +33,7 @@ export class Phone {
     );
     await this.submitSignIn(credentials);
     await registration;
+    await this.waitForStoredSlice("auth", { user: { email: credentials.email.toLowerCase() } });
     await expect(this.page.getByTestId("tab-Inbox")).toBeVisible();
   }
 
