@@ -38,7 +38,7 @@ def test_upload_resumes_once_the_disk_has_space(stack, upload):
     with fill_disk(stack.media_root, free_bytes=PART_SIZE_BYTES // 2):
         assert upload.put_part(2).is_error
 
-    upload.resume()
+    upload.resume_transfer()
 
     assert download_video_sha256(stack, upload) == VIDEO_SHA256
 

@@ -43,7 +43,7 @@ def test_upload_resumes_after_the_server_is_killed_during_a_part(stack, upload):
         stack.servers[0].kill_and_restart()
     assert upload.get_status()["partsDone"] == [1]
 
-    upload.resume()
+    upload.resume_transfer()
 
     assert_only_intact_video_is_stored(stack, upload)
 
@@ -54,7 +54,7 @@ def test_upload_resumes_after_the_server_is_killed_during_a_part(stack, upload):
 def test_upload_resumes_after_the_server_is_killed_during_completion(stack, upload, statement):
     kill_server_during_completion(stack, upload, statement)
 
-    upload.resume()
+    upload.resume_transfer()
 
     assert_only_intact_video_is_stored(stack, upload)
 
@@ -71,7 +71,7 @@ def test_upload_resumes_after_a_disconnection_during_a_part(stack, upload):
     with upload.start_part(1, PARTS[1]) as request:
         request.connection.close()
 
-    upload.resume()
+    upload.resume_transfer()
 
     assert_only_intact_video_is_stored(stack, upload)
 
@@ -96,6 +96,6 @@ def test_stalled_request_with_other_bytes_cannot_alter_an_acknowledged_part(stac
         upload.store_parts(1)
         assert stalled_request.send_remainder() == 409
 
-    upload.resume()
+    upload.resume_transfer()
 
     assert_only_intact_video_is_stored(stack, upload)

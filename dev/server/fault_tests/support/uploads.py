@@ -71,7 +71,7 @@ class Upload:
             connection.request("PUT", url.path, content[:PARTIAL_SIZE_BYTES], headers)
             yield PartialRequest(connection, content[PARTIAL_SIZE_BYTES:])
 
-    def resume(self) -> None:
+    def resume_transfer(self) -> None:
         """Send the parts that the server does not list, and complete the upload."""
         self.store_parts(*sorted(PARTS.keys() - self.get_status()["partsDone"]))
         client.post(f"{self.url}/complete", headers=self.member.headers).raise_for_status()
